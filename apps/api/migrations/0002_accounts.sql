@@ -1,0 +1,81 @@
+-- Up Migration
+CREATE TYPE user_role AS ENUM ('passenger', 'driver', 'operator');
+CREATE TYPE user_status AS ENUM ('active', 'suspended', 'deleted');
+CREATE TYPE driver_approval AS ENUM ('pending', 'approved', 'rejected');
+
+CREATE TABLE users (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  phone text CHECK (phone ~ '^\+55\d{11}$'),
+  name text,
+  photo_id uuid,
+  -- Null between the first verified code and registration.
+  role user_role,
+  city_id uuid REFERENCES cities,
+  rating_sum integer NOT NULL DEFAULT 0,
+  rating_count integer NOT NULL DEFAULT 0,
+  rating_avg double precision
+    GENERATED ALWAYS AS (rating_sum::double precision / NULLIF(rating_count, 0)) STORED,
+  status user_status NOT NULL DEFAULT 'active',
+  suspension_reason text,
+  -- Of the phone that last loaded the user's state. Notifications use it.
+  language text NOT NULL DEFAULT 'pt-BR',
+  created_at timestamptz NOT NULL,
+  CHECK (status = 'deleted' OR phone IS NOT NULL),
+  CHECK (status = 'deleted' OR role IS NULL OR name IS NOT NULL),
+  CHECK (role IS NULL OR role = 'operator' OR city_id IS NOT NULL)
+);
+CREATE UNIQUE INDEX users_phone_key ON users (phone) WHERE status <> 'deleted';
+
+-- One row per signed-in device. Deleting it revokes that device's tokens.
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+
+CREATE TABLE photos (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  owner_id uuid NOT NULL REFERENCES users,
+  kind text NOT NULL CHECK (kind IN ('face', 'licence', 'vehicle')),
+  jpeg bytea NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX photos_owner_id_idx ON photos (owner_id);
+ALTER TABLE users ADD FOREIGN KEY (photo_id) REFERENCES photos;
+
+-- The driver's face photo is users.photo_id, and the last position is in user_positions.
+CREATE TABLE driver_profiles (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  version integer NOT NULL DEFAULT 1,
+  cpf text NOT NULL UNIQUE CHECK (cpf ~ '^\d{11}$'),
+  licence_number text NOT NULL CHECK (licence_number ~ '^\d{11}$'),
+  licence_photo_id uuid NOT NULL REFERENCES photos,
+  vehicle_photo_id uuid NOT NULL REFERENCES photos,
+  approval driver_approval NOT NULL DEFAULT 'pending',
+  reject_reason text,
+  submitted_at timestamptz NOT NULL,
+  online boolean NOT NULL DEFAULT false,
+  offline_reason text CHECK (offline_reason IN ('offersExpired')),
+  consecutive_expired_offer_count integer NOT NULL DEFAULT 0,
+  CHECK (NOT online OR approval = 'approved'),
+  CHECK ((approval = 'rejected') = (reject_reason IS NOT NULL))
+);
+
+CREATE TABLE vehicles (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  driver_id uuid NOT NULL UNIQUE REFERENCES driver_profiles ON DELETE CASCADE,
+  category vehicle_category NOT NULL,
+  make text NOT NULL,
+  model text NOT NULL,
+  colour text NOT NULL,
+  plate text NOT NULL UNIQUE CHECK (plate ~ '^[A-Z]{3}\d[A-Z0-9]\d{2}$'),
+  year integer NOT NULL
+);
+
+-- The layout that rate-limiter-flexible expects.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

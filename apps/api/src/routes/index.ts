@@ -1,0 +1,40 @@
+import type { Router } from 'express';
+import type { AppContext } from '../context';
+import { createContractRouter } from './contractRouter';
+import { mountAccountRoutes } from './account';
+import { mountAuthRoutes } from './auth';
+import { mountChatRoutes } from './chat';
+import { mountCityRoutes } from './cities';
+import { mountDeletionRoutes } from './deletion';
+import { mountDriverRoutes } from './drivers';
+import { mountHealthRoutes } from './health';
+import { mountHistoryRoutes } from './history';
+import { mountLocationRoutes } from './locations';
+import { mountOfferRoutes } from './offers';
+import { mountOperatorRoutes } from './operator';
+import { mountQuoteRoutes } from './quotes';
+import { mountRideRoutes } from './rides';
+import { mountSafetyRoutes } from './safety';
+import { mountShareRoutes } from './share';
+import { mountStateRoutes } from './state';
+
+export function createApiRouter(context: AppContext): Router {
+  const { router, mountRoute } = createContractRouter(context);
+  mountAccountRoutes(mountRoute, context);
+  mountAuthRoutes(mountRoute, context);
+  mountChatRoutes(mountRoute, context);
+  mountCityRoutes(mountRoute, context);
+  mountDeletionRoutes(mountRoute, context);
+  mountDriverRoutes(mountRoute, context);
+  mountHealthRoutes(mountRoute, context);
+  mountHistoryRoutes(mountRoute, context);
+  mountLocationRoutes(mountRoute, context);
+  mountOfferRoutes(mountRoute, context);
+  mountOperatorRoutes(mountRoute, context);
+  mountQuoteRoutes(mountRoute, context);
+  mountRideRoutes(mountRoute, context);
+  mountSafetyRoutes(mountRoute, context);
+  mountShareRoutes(mountRoute, context);
+  mountStateRoutes(mountRoute, context);
+  return router;
+}

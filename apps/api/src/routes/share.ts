@@ -1,0 +1,4 @@
+import type { AppContext } from '../context';
+import type { MountRoute } from './contractRouter';
+
+export function mountShareRoutes(_mountRoute: MountRoute, _context: AppContext): void {}

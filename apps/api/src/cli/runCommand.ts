@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { storageConfigSchema } from '../config/config';
 import { parseEnvironment } from '../config/environment';
 import { createLogger } from '../config/logger';
-import { createPool } from '../database/pool';
+import { assertDatabaseReachable, createPool } from '../database/pool';
 
 type Command = (pool: Pool, config: z.output<typeof storageConfigSchema>) => Promise<void>;
 
@@ -13,11 +13,7 @@ export async function runCommand(command: Command): Promise<void> {
   try {
     const config = parseEnvironment(storageConfigSchema, process.env);
     pool = createPool(config.DATABASE_URL, createLogger('error'));
-    await pool.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
-      throw new Error(
-        `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
-      );
-    });
+    await assertDatabaseReachable(pool);
     await command(pool, config);
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);

@@ -1,8 +1,6 @@
 import type { z } from 'zod';
 
-export class ConfigError extends Error {}
-
-/** Parses `environment` with `schema`, or throws a ConfigError that names each bad variable. */
+/** Parses `environment` with `schema`, or throws an error that names each bad variable. */
 export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
@@ -15,5 +13,5 @@ export function parseEnvironment<Schema extends z.ZodType>(
     const name = String(issue.path[0]);
     return `  ${name}: ${name in variables ? issue.message : 'is required'}`;
   });
-  throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+  throw new Error(['Invalid configuration:', ...lines].join('\n'));
 }

@@ -20,6 +20,12 @@ export function createPool(databaseUrl: string, logger: Logger, maxSize = 4): pg
   return pool;
 }
 
+export async function assertDatabaseReachable(database: Database): Promise<void> {
+  await database.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`);
+  });
+}
+
 /** Runs `callback` in a transaction. It must query only `transaction`, or a full pool deadlocks. */
 export async function runTransaction<Result>(
   pool: pg.Pool,

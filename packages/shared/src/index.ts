@@ -4,6 +4,7 @@ export * from './input/documents';
 export * from './input/fieldErrors';
 export * from './input/phone';
 export * from './input/text';
+export * from './map';
 export * from './rides/fare';
 export * from './rides/rideStatus';
 export * from './tracking';

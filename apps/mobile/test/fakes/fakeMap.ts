@@ -1,0 +1,35 @@
+import type { MapCamera, MapRenderer, MapSourceId } from '@pertinho/shared';
+import type { Feature, FeatureCollection } from 'geojson';
+import { useEffect, useImperativeHandle } from 'react';
+import type { MapViewProps } from '../../src/device/types';
+
+/** Records what the app draws. `props` has the labels and the gesture callbacks. */
+export class FakeMap implements MapRenderer {
+  readonly MapView = createFakeMapView(this);
+  readonly features: Partial<Record<MapSourceId, Feature[]>> = {};
+  /** The id of each source that was written, oldest first. */
+  readonly updatedSourceIds: MapSourceId[] = [];
+  readonly cameraMoves: MapCamera[] = [];
+  props: MapViewProps | null = null;
+
+  setSourceData(sourceId: MapSourceId, data: FeatureCollection): void {
+    this.features[sourceId] = data.features;
+    this.updatedSourceIds.push(sourceId);
+  }
+
+  moveCamera(camera: MapCamera): void {
+    this.cameraMoves.push(camera);
+  }
+
+  setProps(props: MapViewProps): void {
+    this.props = props;
+  }
+}
+
+function createFakeMapView(map: FakeMap): (props: MapViewProps) => null {
+  return function FakeMapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => map, []);
+    useEffect(() => map.setProps({ ...props, ref: null }));
+    return null;
+  };
+}

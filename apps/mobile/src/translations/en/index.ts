@@ -1,0 +1,24 @@
+import type { Translations } from '../pt-BR';
+import { account } from './account';
+import { auth } from './auth';
+import { common } from './common';
+import { driver } from './driver';
+import { history } from './history';
+import { map } from './map';
+import { notifications } from './notifications';
+import { operator } from './operator';
+import { passenger } from './passenger';
+import { ride } from './ride';
+
+export const english: Translations = {
+  account,
+  auth,
+  common,
+  driver,
+  history,
+  map,
+  notifications,
+  operator,
+  passenger,
+  ride,
+};

@@ -1,0 +1,3 @@
+import type { Translations } from '../pt-BR';
+
+export const notifications: Translations['notifications'] = {};

@@ -1,0 +1,26 @@
+import { account } from './account';
+import { auth } from './auth';
+import { common } from './common';
+import { driver } from './driver';
+import { history } from './history';
+import { map } from './map';
+import { notifications } from './notifications';
+import { operator } from './operator';
+import { passenger } from './passenger';
+import { ride } from './ride';
+
+export const portuguese = {
+  account,
+  auth,
+  common,
+  driver,
+  history,
+  map,
+  notifications,
+  operator,
+  passenger,
+  ride,
+};
+
+/** The keys that every language must have. */
+export type Translations = typeof portuguese;

@@ -1,0 +1,3 @@
+import { i18n } from '../src/translations';
+
+beforeEach(() => i18n.changeLanguage('en'));

@@ -1,0 +1,18 @@
+import type { ValhallaConfig } from '@valhallajs/valhallajs';
+// The service sections of `valhalla_build_config`, with memory reservations sized for one city.
+// The package's own getConfig() needs Python and fails on an argument that it passes.
+import serviceConfig from './serviceConfig.json';
+
+export function createValhallaConfig(routingDirectory: string): ValhallaConfig {
+  return {
+    ...serviceConfig,
+    // Valhalla's log lines contain coordinates.
+    logging: { type: '' },
+    mjolnir: {
+      tile_dir: routingDirectory,
+      concurrency: 2,
+      // With this on and no admin database, Valhalla assumes left-hand traffic.
+      data_processing: { use_admin_db: false },
+    },
+  };
+}

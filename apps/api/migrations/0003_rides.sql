@@ -5,6 +5,21 @@ CREATE TYPE ride_status AS ENUM (
 CREATE TYPE payment_method AS ENUM ('pix', 'card', 'cash');
 CREATE TYPE offer_response AS ENUM ('pending', 'accepted', 'declined', 'expired');
 
+CREATE TABLE quotes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  passenger_id uuid NOT NULL REFERENCES users,
+  city_id uuid NOT NULL REFERENCES cities,
+  pickup jsonb NOT NULL,
+  destination jsonb NOT NULL,
+  polyline text NOT NULL,
+  distance_m integer NOT NULL,
+  duration_s integer NOT NULL,
+  -- The rules that were active, so that an operator's edit changes no price already shown.
+  fare_rules jsonb NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX quotes_expires_at_idx ON quotes (expires_at);
+
 CREATE TABLE rides (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   client_id uuid NOT NULL,
@@ -56,6 +71,15 @@ CREATE UNIQUE INDEX rides_active_passenger_key ON rides (passenger_id) WHERE end
 CREATE UNIQUE INDEX rides_open_driver_key ON rides (driver_id) WHERE closed_at IS NULL;
 CREATE INDEX rides_passenger_history_idx ON rides (passenger_id, requested_at DESC, id DESC);
 CREATE INDEX rides_driver_history_idx ON rides (driver_id, requested_at DESC, id DESC);
+CREATE INDEX rides_driver_totals_idx ON rides (driver_id, ended_at) INCLUDE (collected_fare_cents)
+  WHERE status = 'completed';
+
+-- One row per applied command, so that a resent command is not applied again.
+CREATE TABLE command_receipts (
+  ride_id uuid NOT NULL REFERENCES rides,
+  client_id uuid NOT NULL,
+  PRIMARY KEY (ride_id, client_id)
+);
 
 CREATE TABLE ride_offers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -80,6 +104,8 @@ CREATE TABLE messages (
   sender_id uuid NOT NULL REFERENCES users,
   text text NOT NULL CHECK (length(text) BETWEEN 1 AND 500),
   sent_at timestamptz NOT NULL,
+  -- Orders the messages whose times were clamped to the same instant.
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   UNIQUE (sender_id, client_id)
 );
 CREATE INDEX messages_ride_id_idx ON messages (ride_id, sent_at);

@@ -23,7 +23,8 @@ export type RideErrorCode =
   | 'RIDE_TRANSITION_INVALID'
   | 'CANCEL_REASON_REQUIRED'
   | 'NO_SHOW_TOO_EARLY'
-  | 'CHAT_CLOSED';
+  | 'CHAT_CLOSED'
+  | 'CHAT_LIMIT_REACHED';
 
 export const MAX_COMMENT_LENGTH = 300;
 

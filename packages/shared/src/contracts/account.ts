@@ -5,6 +5,7 @@ import { idSchema, partyRoleSchema, photoUrlSchema, roleSchema } from './common'
 import { defineRoute } from './route';
 
 export type AccountErrorCode =
+  | 'ACCOUNT_NOT_FOUND'
   | 'ALREADY_REGISTERED'
   | 'CITY_UNAVAILABLE'
   | 'PROFILE_LOCKED'

@@ -1,6 +1,10 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Address, Position } from '@pertinho/shared';
 import CheapRuler from 'cheap-ruler';
 import type { Pool } from 'pg';
+import { buildRoutingTiles } from '../src/adapters/valhalla/routingTiles';
+import { encodeOsmPbf, type OsmMap } from './osmPbfWriter';
 
 export const TEST_CITY = {
   name: 'Quadrilândia',
@@ -10,6 +14,8 @@ export const TEST_CITY = {
   radiusKm: 5,
   timeZone: 'America/Sao_Paulo',
 };
+
+const GRID_OFFSETS_M = Array.from({ length: 31 }, (_value, index) => index * 200 - 3000);
 
 const ruler = new CheapRuler(TEST_CITY.centerLat, 'meters');
 
@@ -26,12 +32,40 @@ export function getTestAddress(eastM: number, northM: number): Address {
   return { ...getTestPosition(eastM, northM), label: `Rua ${northM}, ${eastM}`, detail: 'Centro' };
 }
 
+/** "Rua Norte 2" runs east to west 400 m north of the centre, and crosses "Avenida Leste 1". */
+function createGridMap(): OsmMap {
+  const createStreet = (name: string, getPosition: (alongM: number) => Position) => ({
+    positions: GRID_OFFSETS_M.map(getPosition),
+    tags: { highway: 'residential', name },
+  });
+  const formatOffset = (offsetM: number, positiveSide: string, negativeSide: string) =>
+    offsetM === 0
+      ? 'Central'
+      : `${offsetM > 0 ? positiveSide : negativeSide} ${Math.abs(offsetM) / 200}`;
+  return {
+    nodes: [{ position: getTestPosition(100, 100), tags: { place: 'suburb', name: 'Centro' } }],
+    ways: GRID_OFFSETS_M.flatMap((offsetM) => [
+      createStreet(`Rua ${formatOffset(offsetM, 'Norte', 'Sul')}`, (eastM) =>
+        getTestPosition(eastM, offsetM),
+      ),
+      createStreet(`Avenida ${formatOffset(offsetM, 'Leste', 'Oeste')}`, (northM) =>
+        getTestPosition(offsetM, northM),
+      ),
+    ]),
+  };
+}
+
 /** Imports the test city and returns its id. */
-export async function importTestCity(pool: Pool, _tilesDirectory: string): Promise<string> {
+export async function importTestCity(pool: Pool, tilesDirectory: string): Promise<string> {
   const { rows } = await pool.query(
     `INSERT INTO cities (name, state, center_lat, center_lng, radius_km, time_zone)
      VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
     Object.values(TEST_CITY),
   );
+  const mapFile = join(tilesDirectory, 'map.osm.pbf');
+  const routingDirectory = join(tilesDirectory, rows[0].id, 'routing');
+  await writeFile(mapFile, encodeOsmPbf(createGridMap()));
+  await mkdir(routingDirectory, { recursive: true });
+  await buildRoutingTiles(mapFile, routingDirectory);
   return rows[0].id;
 }

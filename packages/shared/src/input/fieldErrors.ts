@@ -51,6 +51,7 @@ const FIELD_ERROR_MESSAGES = {
     'pt-BR': 'Digite o ano com 4 dígitos, como 2019.',
     en: 'Enter a 4-digit year, like 2019.',
   },
+  PHOTO_MISSING: { 'pt-BR': 'Envie esta foto de novo.', en: 'Upload this photo again.' },
   AMOUNT_INVALID: { 'pt-BR': 'Digite um valor como 2,50.', en: 'Enter an amount like 2,50.' },
   AMOUNT_NOT_ROUNDED: {
     'pt-BR': 'Use um múltiplo de R$ 0,10.',

@@ -1,0 +1,30 @@
+import type { Database } from '../../database/pool';
+import { findOpenRide } from '../../database/repositories/rideViews';
+import { isLastActiveOperator, lockUser, type UserRecord } from '../../database/repositories/users';
+import { ConflictError, ForbiddenError, UnauthenticatedError } from '../../errors/appErrors';
+
+/** Locks the caller's row, and refuses an account that was deleted since its token was checked. */
+export async function lockOwnAccount(transaction: Database, userId: string): Promise<UserRecord> {
+  const user = await lockUser(transaction, userId);
+  if (!user || user.status === 'deleted') throw new UnauthenticatedError();
+  return user;
+}
+
+/** Like `lockOwnAccount`, and also refuses a suspended account. */
+export async function lockActiveAccount(
+  transaction: Database,
+  userId: string,
+): Promise<UserRecord> {
+  const user = await lockOwnAccount(transaction, userId);
+  if (user.status === 'suspended') throw new ForbiddenError('ACCOUNT_SUSPENDED');
+  return user;
+}
+
+export async function assertNoOpenRide(database: Database, userId: string): Promise<void> {
+  if (await findOpenRide(database, userId)) throw new ConflictError('RIDE_ACTIVE');
+}
+
+/** Call it before locking the user's row. */
+export async function assertNotLastOperator(transaction: Database, userId: string): Promise<void> {
+  if (await isLastActiveOperator(transaction, userId)) throw new ConflictError('LAST_OPERATOR');
+}

@@ -1,0 +1,78 @@
+import type { PartyRole, User } from '@pertinho/shared';
+import type { BaseContext } from '../../context';
+import { runTransaction, type Database } from '../../database/pool';
+import type { Caller } from '../../database/repositories/callers';
+import { listActiveCities } from '../../database/repositories/cities';
+import { findDriverProfile, resetDriverApproval } from '../../database/repositories/driverProfiles';
+import { findOpenRide } from '../../database/repositories/rideViews';
+import { deleteUserSessions } from '../../database/repositories/sessions';
+import { getUser, updateUser } from '../../database/repositories/users';
+import { ConflictError, ForbiddenError, UnprocessableError } from '../../errors/appErrors';
+import { publishDriverChange } from './accountEvents';
+import { lockActiveAccount } from './accountGuards';
+import { assertOwnPhoto } from './photos';
+
+async function assertCityActive(database: Database, cityId: string): Promise<void> {
+  const cities = await listActiveCities(database);
+  if (!cities.some((city) => city.id === cityId)) throw new UnprocessableError('CITY_UNAVAILABLE');
+}
+
+/** Refuses a change while the user is online as a driver or has an open ride. */
+export async function assertProfileUnlocked(database: Database, userId: string): Promise<void> {
+  const driverProfile = await findDriverProfile(database, userId);
+  if (driverProfile?.online || (await findOpenRide(database, userId))) {
+    throw new ConflictError('PROFILE_LOCKED');
+  }
+}
+
+export async function registerUser(
+  context: BaseContext,
+  { userId, sessionId }: Caller,
+  registration: { role: PartyRole; name: string; cityId: string },
+): Promise<User> {
+  const { role, name, cityId } = registration;
+  await runTransaction(context.pool, async (transaction) => {
+    const user = await lockActiveAccount(transaction, userId);
+    const isRepeat = user.role === role && user.name === name && user.cityId === cityId;
+    if (isRepeat) return;
+    if (user.role !== null) throw new ConflictError('ALREADY_REGISTERED');
+
+    await assertCityActive(transaction, cityId);
+    await updateUser(transaction, userId, registration);
+    if (role === 'driver') {
+      await deleteUserSessions(transaction, userId, { exceptSessionId: sessionId });
+    }
+  });
+  await context.realtime.revalidateSockets(userId);
+  context.realtime.emitToUser(userId, 'account:changed', null);
+  return getUser(context.pool, userId);
+}
+
+export async function updateProfile(
+  context: BaseContext,
+  { userId, role }: Caller,
+  changes: { name?: string; photoId?: string; cityId?: string },
+): Promise<User> {
+  await runTransaction(context.pool, async (transaction) => {
+    const user = await lockActiveAccount(transaction, userId);
+    const { name = user.name, photoId = user.photoId, cityId = user.cityId } = changes;
+
+    if (photoId) {
+      await assertOwnPhoto(transaction, 'photoId', { id: photoId, ownerId: userId, kind: 'face' });
+    }
+    if (cityId && cityId !== user.cityId) {
+      if (role === 'operator') throw new ForbiddenError();
+      await assertCityActive(transaction, cityId);
+      await assertProfileUnlocked(transaction, userId);
+    }
+    if (role === 'driver' && (name !== user.name || photoId !== user.photoId)) {
+      await assertProfileUnlocked(transaction, userId);
+      await resetDriverApproval(transaction, userId, context.clock.getNowMs());
+    }
+    await updateUser(transaction, userId, changes);
+  });
+
+  if (role === 'driver') publishDriverChange(context, userId);
+  else context.realtime.emitToUser(userId, 'account:changed', null);
+  return getUser(context.pool, userId);
+}

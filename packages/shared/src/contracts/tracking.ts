@@ -25,15 +25,24 @@ export const trackingRouteSchema = z.object({
 });
 export type TrackingRoute = z.infer<typeof trackingRouteSchema>;
 
-/** The position, route offset and ETA that the server sends to viewers after a sample. */
+/** The time between two values of `TrackingUpdate.forecastM`. */
+export const FORECAST_STEP_S = 2;
+
+/**
+ * The position, route offset and ETA that the server sends to viewers after a sample. A new route
+ * is followed by a second update with the same `ts`.
+ */
 export const trackingUpdateSchema = positionSchema.extend({
   ts: timestampMsSchema,
+  /** Above `MAX_ACCURACY_M` only while the phone delivers nothing better. */
   accuracyM: z.number().nullable(),
   speedMps: z.number(),
   headingDeg: z.number().nullable(),
   routeId: z.int().nullable(),
   /** Distance along the route, or null while the vehicle is off it. */
   offsetM: z.number().nullable(),
+  /** The expected distance past `offsetM` after each `FORECAST_STEP_S`. Absent off the route. */
+  forecastM: z.array(z.number()).optional(),
   /** Time from `ts` to the leg's target, or null when it is unknown. */
   etaS: z.number().nullable(),
 });

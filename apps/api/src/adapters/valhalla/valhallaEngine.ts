@@ -1,5 +1,124 @@
-import type { RoutingEngine } from '../routingEngine';
+import { realpathSync } from 'node:fs';
+import { join } from 'node:path';
+import { encodePolyline, type Position } from '@pertinho/shared';
+import { Actor, type Query } from '@valhallajs/valhallajs';
+import pLimit from 'p-limit';
+import {
+  RoutingError,
+  type RouteOrigin,
+  type RoutingEngine,
+  type RoutingFailure,
+} from '../routingEngine';
+import { createValhallaConfig } from './valhallaConfig';
+import {
+  createEvenlyTimedPath,
+  createEdgeTimedPath,
+  TRACE_FILTERS,
+  type MatrixResponse,
+  type RouteResponse,
+  type TraceResponse,
+} from './valhallaResponses';
 
+const MAX_ROAD_DISTANCE_M = 500;
+// Beyond this distance, a road with the vehicle's heading is not the road that it is on.
+const MAX_HEADING_ROAD_DISTANCE_M = 30;
+const MATCH_OPTIONS = { gps_accuracy: 15, turn_penalty_factor: 500 };
+
+const FAILURES_BY_ERROR_CODE: Record<number, RoutingFailure> = {
+  154: 'noRoute',
+  170: 'noRoute',
+  171: 'noRoadNearby',
+  442: 'noRoute',
+  443: 'noMatch',
+  444: 'noMatch',
+};
+
+// Valhalla runs on libuv's four threads, which file access, DNS and compression need too.
+const limitConcurrency = pLimit(3);
+
+// Kept for the life of the process: after an Actor is garbage collected, a new one can answer from
+// the collected one's graph.
+const actorsByDirectory = new Map<string, Actor>();
+
+function loadActor(routingDirectory: string): Actor {
+  // An import swaps a symlink in this path, and an Actor must not mix tiles of two graphs.
+  const realDirectory = realpathSync(routingDirectory);
+  const actor =
+    actorsByDirectory.get(realDirectory) ?? new Actor(createValhallaConfig(realDirectory));
+  actorsByDirectory.set(realDirectory, actor);
+  return actor;
+}
+
+function createLocation({ lat, lng }: Position) {
+  return { lat, lon: lng, search_cutoff: MAX_ROAD_DISTANCE_M };
+}
+
+/** Routes on the tiles in `<tilesDirectory>/<cityId>/routing`, which it opens on first use. */
 export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
-  return { tilesDirectory };
+  const actorsByCityId = new Map<string, Actor>();
+
+  async function runAction<Response>(
+    cityId: string,
+    action: 'route' | 'matrix' | 'traceAttributes',
+    query: Query,
+  ): Promise<Response> {
+    const actor = actorsByCityId.get(cityId) ?? loadActor(join(tilesDirectory, cityId, 'routing'));
+    actorsByCityId.set(cityId, actor);
+    try {
+      return (await limitConcurrency(() =>
+        actor[action]({ costing: 'auto', ...query }),
+      )) as Response;
+    } catch (error) {
+      const failure = FAILURES_BY_ERROR_CODE[(error as { code: number }).code];
+      throw failure ? new RoutingError(failure) : error;
+    }
+  }
+
+  async function findLeg(cityId: string, origin: RouteOrigin, target: Position) {
+    const requestLeg = async (originOptions: Query) => {
+      const { trip } = await runAction<RouteResponse>(cityId, 'route', {
+        locations: [{ ...createLocation(origin), ...originOptions }, createLocation(target)],
+        directions_type: 'none',
+      });
+      return trip.legs[0];
+    };
+    if (origin.headingDeg == null) return requestLeg({});
+    return requestLeg({
+      heading: Math.round(origin.headingDeg),
+      search_cutoff: MAX_HEADING_ROAD_DISTANCE_M,
+    }).catch(() => requestLeg({}));
+  }
+
+  return {
+    async findRoute(cityId, origin, target) {
+      const { shape, summary } = await findLeg(cityId, origin, target);
+      // The edge walk fails on some valid routes, such as one of zero length.
+      return runAction<TraceResponse>(cityId, 'traceAttributes', {
+        encoded_polyline: shape,
+        shape_match: 'edge_walk',
+        filters: TRACE_FILTERS,
+      }).then(createEdgeTimedPath, () => createEvenlyTimedPath(shape, summary.time));
+    },
+
+    async findApproaches(cityId, origins, target) {
+      const response = await runAction<MatrixResponse>(cityId, 'matrix', {
+        sources: origins.map(createLocation),
+        targets: [createLocation(target)],
+        shape_format: 'polyline6',
+      });
+      return response.sources_to_targets.map(([{ shape, time }]) =>
+        shape && time !== null ? createEvenlyTimedPath(shape, time) : null,
+      );
+    },
+
+    async matchTrace(cityId, positions) {
+      const response = await runAction<TraceResponse>(cityId, 'traceAttributes', {
+        encoded_polyline: encodePolyline(positions),
+        shape_match: 'map_snap',
+        trace_options: MATCH_OPTIONS,
+        filters: TRACE_FILTERS,
+      });
+      return createEdgeTimedPath(response);
+    },
+  };
 }

@@ -1,0 +1,46 @@
+import {
+  createRouteLine,
+  decodePolyline,
+  findFractionalIndex,
+  getClampedItem,
+  interpolateAtIndex,
+} from '@pertinho/shared';
+import type { RoadPath } from '../routingEngine';
+
+export interface RouteResponse {
+  trip: { legs: [{ shape: string; summary: { time: number } }] };
+}
+
+export interface MatrixResponse {
+  sources_to_targets: [{ shape?: string; time: number | null }][];
+}
+
+export interface TraceResponse {
+  shape: string;
+  edges: { end_shape_index: number; end_node: { elapsed_time: number } }[];
+}
+
+/** Selects the fields of `TraceResponse`. Node times include turn delays; shape times do not. */
+export const TRACE_FILTERS = {
+  action: 'include',
+  attributes: ['shape', 'edge.end_shape_index', 'node.elapsed_time'],
+};
+
+export function createEdgeTimedPath({ shape, edges }: TraceResponse): RoadPath {
+  const line = createRouteLine(decodePolyline(shape));
+  const nodeOffsetsM = [
+    0,
+    ...edges.map((edge) => getClampedItem(line.offsetsM, edge.end_shape_index)),
+  ];
+  const nodeTimesS = [0, ...edges.map((edge) => edge.end_node.elapsed_time)];
+  const elapsedTimesS = line.offsetsM.map((offsetM) =>
+    interpolateAtIndex(nodeTimesS, findFractionalIndex(nodeOffsetsM, offsetM)),
+  );
+  return { line, elapsedTimesS };
+}
+
+export function createEvenlyTimedPath(shape: string, durationS: number): RoadPath {
+  const line = createRouteLine(decodePolyline(shape));
+  const secondsPerMeter = line.lengthM > 0 ? durationS / line.lengthM : 0;
+  return { line, elapsedTimesS: line.offsetsM.map((offsetM) => offsetM * secondsPerMeter) };
+}

@@ -1,4 +1,10 @@
+import { apiRoutes } from '@pertinho/shared';
 import type { AppContext } from '../context';
+import { loadUserState } from '../services/userState';
 import type { MountRoute } from './contractRouter';
 
-export function mountStateRoutes(_mountRoute: MountRoute, _context: AppContext): void {}
+export function mountStateRoutes(mountRoute: MountRoute, context: AppContext): void {
+  mountRoute(apiRoutes.getUserState, ({ caller, query, language }) =>
+    loadUserState(context, caller, { ...query, language }),
+  );
+}

@@ -1,7 +1,7 @@
-import type { FareRule, PaymentMethod, Ride } from '@pertinho/shared';
+import type { FareRule, PaymentMethod, Ride, UserStatus } from '@pertinho/shared';
 import { getOnlyRow, type Database } from '../pool';
 import type { StoredQuote } from './quotes';
-import { getRide } from './rideViews';
+import { getRide, selectRides } from './rideViews';
 
 interface NewRide {
   clientId: string;
@@ -117,4 +117,41 @@ export async function getRideFareRule(database: Database, rideId: string): Promi
     [rideId],
   );
   return getOnlyRow(result).fareRule;
+}
+
+/** Returns the status of a user who is joining a ride, and blocks its change until the commit. */
+export async function lockPartyStatus(transaction: Database, userId: string): Promise<UserStatus> {
+  const result = await transaction.query<{ status: UserStatus }>(
+    'SELECT status FROM users WHERE id = $1 FOR SHARE',
+    [userId],
+  );
+  return getOnlyRow(result).status;
+}
+
+export async function getPathPolyline(database: Database, rideId: string): Promise<string | null> {
+  const result = await database.query<{ pathPolyline: string | null }>(
+    'SELECT path_polyline AS "pathPolyline" FROM rides WHERE id = $1',
+    [rideId],
+  );
+  return getOnlyRow(result).pathPolyline;
+}
+
+export async function getShareToken(database: Database, rideId: string): Promise<string | null> {
+  const result = await database.query<{ shareToken: string | null }>(
+    'SELECT share_token AS "shareToken" FROM rides WHERE id = $1',
+    [rideId],
+  );
+  return getOnlyRow(result).shareToken;
+}
+
+export async function findPartyRide(
+  database: Database,
+  rideId: string,
+  userId: string,
+): Promise<Ride | undefined> {
+  const [ride] = await selectRides(database, 'WHERE id = $1 AND $2 IN (passenger_id, driver_id)', [
+    rideId,
+    userId,
+  ]);
+  return ride;
 }

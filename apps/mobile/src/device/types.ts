@@ -19,9 +19,8 @@ export interface MapViewProps {
   /** The height that a sheet covers. The logo and the attribution stay above it. */
   bottomInset: number;
   isInteractive: boolean;
-  /** Called when the user pans or zooms, and not for `moveCamera`. */
-  onGesture(): void;
-  onCameraIdle(camera: MapCamera): void;
+  /** Called on each frame of a move. `isGesture` is false for a move made by `moveCamera`. */
+  onCameraChange(camera: MapCamera, isGesture: boolean): void;
 }
 
 export interface PermissionState {

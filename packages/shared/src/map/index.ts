@@ -1,1 +1,4 @@
+export * from './mapCamera';
+export * from './mapFeatures';
+export * from './mapLayers';
 export * from './mapRenderer';

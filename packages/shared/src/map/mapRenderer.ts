@@ -2,10 +2,10 @@ import type { FeatureCollection } from 'geojson';
 import type { Position } from '../contracts/common';
 
 /**
- * The GeoJSON sources above the base map. `routeStart` and `trackedVehicle` are a few points each
- * and change on every animation frame; the others change rarely.
+ * The GeoJSON sources above the base map. Only `vehicle`, which has the tracked vehicle and the
+ * road just ahead of it, changes on every animation frame.
  */
-export const MAP_SOURCE_IDS = ['route', 'routeStart', 'points', 'trackedVehicle'] as const;
+export const MAP_SOURCE_IDS = ['route', 'points', 'vehicle'] as const;
 export type MapSourceId = (typeof MAP_SOURCE_IDS)[number];
 
 /** North is always up. `zoom` is for 512 px tiles, as in Mapbox and MapLibre. */

@@ -1,0 +1,152 @@
+import type { Position } from '../contracts/common';
+import { MAP_LABEL_BOX, MAP_LABEL_STYLES } from './mapLayers';
+import type { MapCamera, MapLabel } from './mapRenderer';
+
+/** The heights that a top bar and a sheet cover. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+export interface MapViewport {
+  width: number;
+  height: number;
+  insets: MapInsets;
+}
+
+/** What the camera must show. */
+export interface CameraTarget {
+  positions: [Position, ...Position[]];
+  labels?: MapLabel[];
+  maxZoom: number;
+}
+
+export const MAP_ZOOM = { min: 9, neighbourhood: 15, street: 16.5, max: 19 } as const;
+
+const WORLD_SIZE_AT_ZOOM_0 = 512;
+const EARTH_CIRCUMFERENCE_M = 40_075_017;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Half of a vehicle sprite, and clearance from the edge. */
+const POSITION_MARGIN = 44;
+const LABEL_MARGIN = 10;
+const MEAN_CHARACTER_WIDTH = 7;
+
+/** Web Mercator pixels at zoom 0. */
+interface WorldPoint {
+  x: number;
+  y: number;
+}
+
+/** A world coordinate on one axis, with the screen pixels that it needs on each side. */
+interface Extent {
+  coordinate: number;
+  before: number;
+  after: number;
+}
+
+function projectPosition({ lat, lng }: Position): WorldPoint {
+  const mercatorY = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
+  return {
+    x: (lng / 360) * WORLD_SIZE_AT_ZOOM_0,
+    y: (-mercatorY / (2 * Math.PI)) * WORLD_SIZE_AT_ZOOM_0,
+  };
+}
+
+function unprojectPoint({ x, y }: WorldPoint): Position {
+  const mercatorY = (-y / WORLD_SIZE_AT_ZOOM_0) * 2 * Math.PI;
+  return {
+    lat: Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE,
+    lng: (x / WORLD_SIZE_AT_ZOOM_0) * 360,
+  };
+}
+
+export function getMetersPerPixel({ center, zoom }: MapCamera): number {
+  const parallelLengthM = EARTH_CIRCUMFERENCE_M * Math.cos(center.lat * RADIANS_PER_DEGREE);
+  return parallelLengthM / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
+}
+
+function getRangeExtents(coordinates: number[]): Extent[] {
+  return [Math.min(...coordinates), Math.max(...coordinates)].map((coordinate) => ({
+    coordinate,
+    before: POSITION_MARGIN,
+    after: POSITION_MARGIN,
+  }));
+}
+
+function getExtents({ positions, labels = [] }: CameraTarget): { x: Extent[]; y: Extent[] } {
+  const points = positions.map(projectPosition);
+  const x = getRangeExtents(points.map((point) => point.x));
+  const y = getRangeExtents(points.map((point) => point.y));
+  for (const { position, text, variant } of labels) {
+    const point = projectPosition(position);
+    const textWidth = text.length * MEAN_CHARACTER_WIDTH + 2 * MAP_LABEL_BOX.paddingX;
+    const halfWidth = Math.min(textWidth, MAP_LABEL_BOX.maxWidth) / 2 + LABEL_MARGIN;
+    const height = MAP_LABEL_STYLES[variant].gap + MAP_LABEL_BOX.height + LABEL_MARGIN;
+    const isAbove = variant === 'pin';
+    x.push({ coordinate: point.x, before: halfWidth, after: halfWidth });
+    y.push({ coordinate: point.y, before: isAbove ? height : 0, after: isAbove ? 0 : height });
+  }
+  return { x, y };
+}
+
+/** Returns the largest scale at which every pair of `extents` fits in `length` pixels. */
+function getMaxScale(extents: Extent[], length: number): number {
+  let maxScale = Infinity;
+  for (const first of extents) {
+    for (const last of extents.filter(({ coordinate }) => coordinate > first.coordinate)) {
+      // Under a tall sheet the margins give way, so that the positions keep a readable scale.
+      const freeLength = Math.max(length - first.before - last.after, POSITION_MARGIN);
+      maxScale = Math.min(maxScale, freeLength / (last.coordinate - first.coordinate));
+    }
+  }
+  return maxScale;
+}
+
+function getPixelRange(extents: Extent[], scale: number): { min: number; max: number } {
+  return {
+    min: Math.min(...extents.map(({ coordinate, before }) => coordinate * scale - before)),
+    max: Math.max(...extents.map(({ coordinate, after }) => coordinate * scale + after)),
+  };
+}
+
+/** Returns the closest camera that shows `target` between the insets of `viewport`. */
+export function fitCamera(target: CameraTarget, { width, height, insets }: MapViewport): MapCamera {
+  const extents = getExtents(target);
+  const maxScale = Math.min(
+    getMaxScale(extents.x, width),
+    getMaxScale(extents.y, height - insets.top - insets.bottom),
+  );
+  const zoom = Math.max(MAP_ZOOM.min, Math.min(target.maxZoom, Math.log2(maxScale)));
+  const scale = 2 ** zoom;
+  const x = getPixelRange(extents.x, scale);
+  const y = getPixelRange(extents.y, scale);
+  const center = unprojectPoint({
+    x: (x.min + x.max) / 2 / scale,
+    y: (y.min - insets.top + y.max + insets.bottom) / 2 / scale,
+  });
+  return { center, zoom };
+}
+
+/** Returns the pixel of `viewport` at which `camera` shows `position`. */
+export function getScreenPoint(position: Position, camera: MapCamera, viewport: MapViewport) {
+  const point = projectPosition(position);
+  const center = projectPosition(camera.center);
+  return {
+    x: (point.x - center.x) * 2 ** camera.zoom + viewport.width / 2,
+    y: (point.y - center.y) * 2 ** camera.zoom + viewport.height / 2,
+  };
+}
+
+/** Whether `position` is between the insets, with at least half of its margin. */
+export function isPositionVisible(position: Position, camera: MapCamera, viewport: MapViewport) {
+  const { width, height, insets } = viewport;
+  const { x, y } = getScreenPoint(position, camera, viewport);
+  const edgeDistance = Math.min(x, width - x, y - insets.top, height - insets.bottom - y);
+  return edgeDistance >= POSITION_MARGIN / 2;
+}
+
+/** Returns the position that `camera` shows midway between `insets`. */
+export function getVisibleCenter(camera: MapCamera, insets: MapInsets): Position {
+  const { x, y } = projectPosition(camera.center);
+  return unprojectPoint({ x, y: y + (insets.top - insets.bottom) / 2 / 2 ** camera.zoom });
+}

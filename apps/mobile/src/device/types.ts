@@ -2,7 +2,6 @@ import type {
   Language,
   LocationSample,
   MapCamera,
-  MapLabel,
   MapRenderer,
   NotificationKind,
   Position,
@@ -15,7 +14,6 @@ export type Unsubscribe = () => void;
 export interface MapViewProps {
   ref: Ref<MapRenderer>;
   initialCamera: MapCamera;
-  labels: MapLabel[];
   /** The height that a sheet covers. The logo and the attribution stay above it. */
   bottomInset: number;
   isInteractive: boolean;

@@ -1,20 +1,25 @@
-import type { MapCamera, MapRenderer, MapSourceId } from '@pertinho/shared';
+import type { MapCamera, MapLabel, MapRenderer, MapSourceId } from '@pertinho/shared';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useEffect, useImperativeHandle } from 'react';
 import type { MapViewProps } from '../../src/device/types';
 
-/** Records what the app draws. `props` has the labels and the gesture callbacks. */
+/** Records what the app draws. `props.onCameraChange` simulates a gesture. */
 export class FakeMap implements MapRenderer {
   readonly MapView = createFakeMapView(this);
   readonly features: Partial<Record<MapSourceId, Feature[]>> = {};
   /** The id of each source that was written, oldest first. */
   readonly updatedSourceIds: MapSourceId[] = [];
   readonly cameraMoves: MapCamera[] = [];
+  labels: MapLabel[] = [];
   props: MapViewProps | null = null;
 
   setSourceData(sourceId: MapSourceId, data: FeatureCollection): void {
     this.features[sourceId] = data.features;
     this.updatedSourceIds.push(sourceId);
+  }
+
+  setLabels(labels: MapLabel[]): void {
+    this.labels = labels;
   }
 
   moveCamera(camera: MapCamera): void {

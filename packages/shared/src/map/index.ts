@@ -1,4 +1,6 @@
-export * from './mapCamera';
-export * from './mapFeatures';
+export { MAP_ZOOM, type MapInsets, type MapViewport } from './mapCamera';
+export * from './mapController';
+export { collectFeatures, toCoordinate } from './mapFeatures';
 export * from './mapLayers';
 export * from './mapRenderer';
+export { getOverviewCamera, type MapPin, type MapScene, type TrackedVehicle } from './mapScene';

@@ -15,13 +15,14 @@ export interface MapViewport {
 }
 
 /** What the camera must show. */
-export interface CameraTarget {
-  positions: [Position, ...Position[]];
+interface CameraTarget {
+  /** At least one. */
+  positions: Position[];
   labels?: MapLabel[];
   maxZoom: number;
 }
 
-export const MAP_ZOOM = { min: 9, neighbourhood: 15, street: 16.5, max: 19 } as const;
+export const MAP_ZOOM = { min: 9, neighbourhood: 15, street: 16, block: 17, max: 19 } as const;
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const EARTH_CIRCUMFERENCE_M = 40_075_017;
@@ -127,26 +128,10 @@ export function fitCamera(target: CameraTarget, { width, height, insets }: MapVi
   return { center, zoom };
 }
 
-/** Returns the pixel of `viewport` at which `camera` shows `position`. */
-export function getScreenPoint(position: Position, camera: MapCamera, viewport: MapViewport) {
+/** Returns how many pixels right of and below its centre `camera` shows `position`. */
+export function getPixelOffset(position: Position, camera: MapCamera): { x: number; y: number } {
   const point = projectPosition(position);
   const center = projectPosition(camera.center);
-  return {
-    x: (point.x - center.x) * 2 ** camera.zoom + viewport.width / 2,
-    y: (point.y - center.y) * 2 ** camera.zoom + viewport.height / 2,
-  };
-}
-
-/** Whether `position` is between the insets, with at least half of its margin. */
-export function isPositionVisible(position: Position, camera: MapCamera, viewport: MapViewport) {
-  const { width, height, insets } = viewport;
-  const { x, y } = getScreenPoint(position, camera, viewport);
-  const edgeDistance = Math.min(x, width - x, y - insets.top, height - insets.bottom - y);
-  return edgeDistance >= POSITION_MARGIN / 2;
-}
-
-/** Returns the position that `camera` shows midway between `insets`. */
-export function getVisibleCenter(camera: MapCamera, insets: MapInsets): Position {
-  const { x, y } = projectPosition(camera.center);
-  return unprojectPoint({ x, y: y + (insets.top - insets.bottom) / 2 / 2 ** camera.zoom });
+  const scale = 2 ** camera.zoom;
+  return { x: (point.x - center.x) * scale, y: (point.y - center.y) * scale };
 }

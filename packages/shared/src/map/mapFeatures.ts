@@ -10,6 +10,8 @@ const DOT_STYLES = {
   alert: { color: MAP_COLORS.alert, hasHalo: true },
 };
 
+export type DotVariant = keyof typeof DOT_STYLES;
+
 const VEHICLE_SCALES = { active: 1, inactive: 1, nearby: 0.72 };
 
 export function toCoordinate({ lat, lng }: Position): [number, number] {
@@ -28,7 +30,7 @@ function createPointFeature(kind: MapFeatureKind, position: Position, properties
   };
 }
 
-export function createDotFeature(position: Position, variant: keyof typeof DOT_STYLES): Feature {
+export function createDotFeature(position: Position, variant: DotVariant): Feature {
   return createPointFeature('dot', position, DOT_STYLES[variant]);
 }
 

@@ -28,8 +28,9 @@ export interface MapLabel {
   text: string;
 }
 
-/** The commands of Mapbox and MapLibre that the app uses. Both are valid before the map loads. */
+/** The commands of Mapbox and MapLibre that the app uses. All are valid before the map loads. */
 export interface MapRenderer {
   setSourceData(sourceId: MapSourceId, data: FeatureCollection): void;
+  setLabels(labels: MapLabel[]): void;
   moveCamera(camera: MapCamera, transition: CameraTransition): void;
 }

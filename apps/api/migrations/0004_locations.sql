@@ -7,6 +7,7 @@ CREATE TABLE user_positions (
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   accuracy_m real,
+  speed_mps real,
   heading_deg real,
   sampled_at timestamptz NOT NULL
 ) WITH (fillfactor = 50);
@@ -23,3 +24,20 @@ CREATE TABLE location_samples (
   is_mocked boolean NOT NULL DEFAULT false,
   PRIMARY KEY (ride_id, sampled_at)
 );
+
+-- The current route of an active ride. With the trace, it lets any process continue the tracking.
+CREATE TABLE ride_routes (
+  ride_id uuid PRIMARY KEY REFERENCES rides,
+  route_id bigint NOT NULL,
+  saved_route json NOT NULL
+);
+
+-- A route holds coordinates, so it is deleted in the transaction that ends its ride.
+CREATE FUNCTION delete_ride_route() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM ride_routes WHERE ride_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER rides_delete_route AFTER UPDATE OF ended_at ON rides
+  FOR EACH ROW WHEN (NEW.ended_at IS NOT NULL) EXECUTE FUNCTION delete_ride_route();

@@ -3,32 +3,27 @@ import type {
   ClientEventName,
   ClientEventResponse,
   Language,
-  ServerToClientEvents,
   clientEvents,
 } from '@pertinho/shared';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { AppContext } from '../context';
-import type { Caller } from '../database/repositories/callers';
 import type { AuthorizedCaller } from '../services/auth/authorization';
+import type { SocketSession } from '../services/stream/socketSessions';
 
-interface SocketData {
-  caller: Caller;
-  tokenExpiresAtMs: number;
+interface SocketData extends SocketSession {
   language: Language;
+  /** Settles when the latest reload of the session does. */
+  sessionReload?: Promise<unknown>;
 }
 
-export type SocketServer = Server<
-  DefaultEventsMap,
-  ServerToClientEvents,
-  DefaultEventsMap,
-  SocketData
->;
-export type UserSocket = Socket<
-  DefaultEventsMap,
-  ServerToClientEvents,
-  DefaultEventsMap,
-  SocketData
->;
+/** The events that processes send each other through Redis. */
+interface ClusterEvents {
+  'user:changed': (userId: string) => void;
+  'redis:reconnected': () => void;
+}
+
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, ClusterEvents, SocketData>;
+export type UserSocket = Socket<DefaultEventsMap, DefaultEventsMap, ClusterEvents, SocketData>;
 
 /** Each handler runs behind the access rule and the schema of its entry in `clientEvents`. */
 export type EventHandlers = {

@@ -1,7 +1,30 @@
-import type { Ride, RideSnapshot } from '@pertinho/shared';
-import type { AppContext } from '../../context';
+import { setTimeout as delay } from 'node:timers/promises';
+import {
+  SAMPLE_INTERVAL_MS,
+  getCurrentLeg,
+  type LocationSample,
+  type Ride,
+  type RideSnapshot,
+} from '@pertinho/shared';
+import { storeSamples, type UserSample } from '../../database/repositories/locations';
+import { getRide } from '../../database/repositories/rideViews';
+import { AppError } from '../../errors/appErrors';
+import type { PartyCaller } from '../auth/authorization';
+import { createSampleWriter } from './sampleWriter';
+import {
+  getProgress,
+  readStoredProgress,
+  type StreamContext,
+  type TrackedRide,
+} from './trackedRide';
+import { TrackerCache } from './trackerCache';
+
+/** A slower route does not hold back a status change. It follows in a `ride:route` event. */
+const FIRST_ROUTE_TIMEOUT_MS = 1_500;
 
 export interface LiveTracking {
+  /** Emits the newest of a driver's valid `samples`, then stores all. Resolves after the commit. */
+  addSamples(caller: PartyCaller, samples: LocationSample[]): Promise<void>;
   /** Adds the current route and the last tracking update to `ride`. */
   getSnapshot(ride: Ride): Promise<RideSnapshot>;
   /**
@@ -13,17 +36,74 @@ export interface LiveTracking {
   stop(): Promise<void>;
 }
 
-export function createLiveTracking(context: Omit<AppContext, 'tracking'>): LiveTracking {
+async function storeBatch({ pool, clock, logger }: StreamContext, samples: UserSample[]) {
+  try {
+    await storeSamples(pool, samples, clock.getNowMs());
+  } catch (error) {
+    // Logged here once, rather than once for each sender in the batch.
+    logger.error({ err: error, sampleCount: samples.length }, 'Storing samples failed');
+    throw new AppError(503, 'INTERNAL_ERROR');
+  }
+}
+
+/** Uses `trackedRide` if it follows the current leg of `ride`, and the database otherwise. */
+async function buildSnapshot(
+  context: StreamContext,
+  ride: Ride,
+  trackedRide: TrackedRide | null,
+): Promise<RideSnapshot> {
+  const leg = getCurrentLeg(ride.status);
+  if (!leg || !ride.driver) return { ride, route: null, tracking: null };
+  if (trackedRide?.rideId === ride.id && trackedRide.leg === leg) {
+    return { ride, ...getProgress(trackedRide.tracker) };
+  }
+  return { ride, ...(await readStoredProgress(context, ride.id, ride.driver.id, leg)) };
+}
+
+async function startTracking(cache: TrackerCache, driverId: string): Promise<TrackedRide | null> {
+  const trackedRide = await cache.loadRide(driverId);
+  if (!trackedRide) return null;
+  const timeout = delay(FIRST_ROUTE_TIMEOUT_MS, undefined, { ref: false });
+  await Promise.race([trackedRide.waitForRoute(), timeout]);
+  // A concurrent change may have replaced the tracker meanwhile.
+  return cache.findRide(driverId);
+}
+
+export function createLiveTracking(context: StreamContext): LiveTracking {
+  const { pool, clock, realtime } = context;
+  const writer = createSampleWriter((samples) => storeBatch(context, samples));
+  const cache = new TrackerCache(context);
+  realtime.addUserChangeListener((userId) => cache.invalidateDriver(userId));
+
   return {
-    getSnapshot: async (ride) => ({ ride, route: null, tracking: null }),
+    async addSamples({ userId, role }, samples) {
+      if (samples.length === 0) return;
+      const newestSample = samples.reduce((newest, next) => (next.ts > newest.ts ? next : newest));
+      if (role === 'driver') await cache.addSample(userId, newestSample);
+      await writer.writeSamples(samples.map((sample) => ({ userId, sample })));
+    },
+
+    async getSnapshot(ride) {
+      const trackedRide = ride.driver && (await cache.findRide(ride.driver.id));
+      // Once the next sample is due, another process may have received it.
+      const ageMs = clock.getNowMs() - (trackedRide?.tracker.getUpdate()?.ts ?? 0);
+      return buildSnapshot(context, ride, ageMs < SAMPLE_INTERVAL_MS ? trackedRide : null);
+    },
+
     async publishRideChange(rideId) {
-      const { getRide } = await import('../../database/repositories/rideViews');
-      const ride = await getRide(context.pool, rideId);
-      const snapshot = { ride, route: null, tracking: null };
-      context.realtime.emitToUser(ride.passenger.id, 'ride:status', snapshot);
-      if (ride.driver) context.realtime.emitToUser(ride.driver.id, 'ride:status', snapshot);
+      const ride = await getRide(pool, rideId);
+      const partyIds = ride.driver ? [ride.passenger.id, ride.driver.id] : [ride.passenger.id];
+      await Promise.all(partyIds.map((userId) => realtime.revalidateSockets(userId)));
+
+      const trackedRide = ride.driver && (await startTracking(cache, ride.driver.id));
+      const snapshot = await buildSnapshot(context, ride, trackedRide);
+      realtime.emitToRideAndUsers(rideId, partyIds, 'ride:status', snapshot);
       return snapshot;
     },
-    stop: async () => {},
+
+    async stop() {
+      cache.stop();
+      await writer.waitUntilIdle();
+    },
   };
 }

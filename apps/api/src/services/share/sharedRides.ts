@@ -1,0 +1,112 @@
+import {
+  LOCATION_TIMEOUT_MS,
+  getCurrentLeg,
+  getFirstName,
+  type LiveSharedRide,
+  type LocationSample,
+  type Ride,
+  type RideSnapshot,
+  type SharedRide,
+  type TrackingUpdate,
+} from '@pertinho/shared';
+import type { AppContext } from '../../context';
+import { findLastSample } from '../../database/repositories/locations';
+import { getRide } from '../../database/repositories/rideViews';
+import { findLiveLink, type LiveLink } from '../../database/repositories/shareLinks';
+import { listTraceSamples } from '../../database/repositories/traces';
+import { INITIAL_TRACKING_STATE, applySample } from '../tracking/trackingState';
+
+type SharedPosition = Pick<LiveSharedRide, 'tracking' | 'positionSource'>;
+
+function toTrackingUpdate(sample: LocationSample | null | undefined): TrackingUpdate | null {
+  return sample ? applySample(INITIAL_TRACKING_STATE, sample, sample.ts).state.update : null;
+}
+
+/** Returns `preferred`, unless its phone has timed out and `fallback` has a newer position. */
+function selectPosition(preferred: SharedPosition, fallback: SharedPosition, nowMs: number) {
+  const preferredAtMs = preferred.tracking?.ts ?? 0;
+  const hasTimedOut = nowMs - preferredAtMs >= LOCATION_TIMEOUT_MS;
+  return hasTimedOut && (fallback.tracking?.ts ?? 0) > preferredAtMs ? fallback : preferred;
+}
+
+/** Ignores a position from before `sinceMs`, which the link's holder has no right to see. */
+async function findPhoneUpdate({ pool }: AppContext, userId: string, sinceMs: number) {
+  const sample = await findLastSample(pool, userId);
+  return sample && sample.ts >= sinceMs ? toTrackingUpdate(sample) : null;
+}
+
+async function findShareLinkPosition(
+  context: AppContext,
+  { ride, tracking }: RideSnapshot,
+): Promise<SharedPosition> {
+  const driverPosition: SharedPosition = { tracking, positionSource: 'driver' };
+  if (ride.startedAtMs === null) return driverPosition;
+  const passengerUpdate = await findPhoneUpdate(context, ride.passenger.id, ride.startedAtMs);
+  return selectPosition(
+    driverPosition,
+    { tracking: passengerUpdate, positionSource: 'passenger' },
+    context.clock.getNowMs(),
+  );
+}
+
+async function findEmergencyPosition(
+  context: AppContext,
+  { ride, tracking }: RideSnapshot,
+  userId: string,
+  alertSample: LiveLink['alertSample'],
+): Promise<SharedPosition> {
+  const positionSource = userId === ride.passenger.id ? 'passenger' : 'driver';
+  if (positionSource === 'driver' && tracking) return { tracking, positionSource };
+
+  const phoneUpdate = await findPhoneUpdate(context, userId, alertSample?.ts ?? ride.requestedAtMs);
+  // The driver's stream ends with the ride: where the driver goes next is not part of the alert.
+  const driverUpdate =
+    tracking ?? toTrackingUpdate((await listTraceSamples(context.pool, ride.id)).at(-1));
+  return selectPosition(
+    { tracking: phoneUpdate ?? toTrackingUpdate(alertSample), positionSource },
+    { tracking: driverUpdate, positionSource: 'driver' },
+    context.clock.getNowMs(),
+  );
+}
+
+function describeEmergency(ride: Ride, userId: string): LiveSharedRide['emergency'] {
+  const role = userId === ride.passenger.id ? 'passenger' : 'driver';
+  const name = ride[role]?.name;
+  return name ? { firstName: getFirstName(name), role } : null;
+}
+
+export async function getSharedRide(
+  context: AppContext,
+  token: string,
+  knownRouteId?: number,
+): Promise<SharedRide> {
+  const { pool, clock } = context;
+  const link = await findLiveLink(pool, token, clock.getNowMs());
+  if (!link) return { state: 'ended' };
+
+  const ride = await getRide(pool, link.rideId);
+  const emergency = link.alertUserId ? describeEmergency(ride, link.alertUserId) : null;
+  const isAlertUserDeleted = link.alertUserId && !emergency;
+  if (isAlertUserDeleted) return { state: 'ended' };
+
+  const snapshot = await context.tracking.getSnapshot(ride);
+  const position = link.alertUserId
+    ? await findEmergencyPosition(context, snapshot, link.alertUserId, link.alertSample)
+    : await findShareLinkPosition(context, snapshot);
+  const leg = getCurrentLeg(ride.status);
+  const target = leg && ride[leg];
+  const { route } = snapshot;
+  return {
+    state: 'live',
+    serverTimeMs: clock.getNowMs(),
+    cityId: ride.cityId,
+    status: ride.status,
+    emergency,
+    driverFirstName: ride.driver?.name ? getFirstName(ride.driver.name) : null,
+    vehicle: ride.vehicle,
+    target: target && { lat: target.lat, lng: target.lng, label: target.label },
+    routeId: route?.id ?? null,
+    route: route?.id === knownRouteId ? null : route,
+    ...position,
+  };
+}

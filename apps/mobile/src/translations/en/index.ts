@@ -2,6 +2,7 @@ import type { Translations } from '../pt-BR';
 import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
+import { device } from './device';
 import { driver } from './driver';
 import { history } from './history';
 import { map } from './map';
@@ -14,6 +15,7 @@ export const english: Translations = {
   account,
   auth,
   common,
+  device,
   driver,
   history,
   map,

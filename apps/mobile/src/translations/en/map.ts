@@ -1,3 +1,8 @@
 import type { Translations } from '../pt-BR';
 
-export const map: Translations['map'] = {};
+export const map: Translations['map'] = {
+  description: 'Map',
+  recenter: 'Recentre the map',
+  pickup: 'Pickup',
+  destination: 'Destination',
+};

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
+import { device } from './device';
 import { driver } from './driver';
 import { history } from './history';
 import { map } from './map';
@@ -13,6 +14,7 @@ export const portuguese = {
   account,
   auth,
   common,
+  device,
   driver,
   history,
   map,

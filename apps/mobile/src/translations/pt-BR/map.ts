@@ -1,1 +1,6 @@
-export const map = {};
+export const map = {
+  description: 'Mapa',
+  recenter: 'Centralizar o mapa',
+  pickup: 'Embarque',
+  destination: 'Destino',
+};

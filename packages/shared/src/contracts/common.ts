@@ -40,7 +40,8 @@ export const rideParamsSchema = z.object({ rideId: idSchema });
 
 export const PAGE_SIZE = 20;
 
-export const pageQuerySchema = z.object({ cursor: z.string().max(100).optional() });
+/** `cursor` is the `nextCursor` of the previous page. */
+export const pageQuerySchema = z.object({ cursor: idSchema.optional() });
 
 export interface Page<Item> {
   items: Item[];

@@ -1,7 +1,11 @@
+import type { User } from '@pertinho/shared';
 import type { BaseContext } from '../../context';
 
-/** Makes the driver's phone and the operators' driver queue reload. */
-export function publishDriverChange({ realtime }: BaseContext, driverId: string): void {
-  realtime.emitToUser(driverId, 'account:changed', null);
-  realtime.emitToOperators('operator:changed', { list: 'drivers' });
+/** Makes the user's phones reload, and for a driver the operators' driver queue too. */
+export function publishAccountChange(
+  { realtime }: BaseContext,
+  user: Pick<User, 'id' | 'role'>,
+): void {
+  realtime.emitToUser(user.id, 'account:changed', null);
+  if (user.role === 'driver') realtime.emitToOperators('operator:changed', { list: 'drivers' });
 }

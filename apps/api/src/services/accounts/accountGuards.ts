@@ -11,7 +11,7 @@ export async function lockOwnAccount(transaction: Database, userId: string): Pro
 }
 
 /** Like `lockOwnAccount`, and also refuses a suspended account. */
-export async function lockActiveAccount(
+export async function lockEditableAccount(
   transaction: Database,
   userId: string,
 ): Promise<UserRecord> {

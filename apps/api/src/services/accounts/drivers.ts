@@ -13,8 +13,8 @@ import {
 import { updateUser } from '../../database/repositories/users';
 import { ConflictError, ForbiddenError } from '../../errors/appErrors';
 import { withdrawPendingOffer } from '../dispatch/offerWithdrawal';
-import { publishDriverChange } from './accountEvents';
-import { assertNoOpenRide, lockActiveAccount } from './accountGuards';
+import { publishAccountChange } from './accountEvents';
+import { assertNoOpenRide, lockEditableAccount } from './accountGuards';
 import { assertOwnPhoto } from './photos';
 import { assertProfileUnlocked } from './profiles';
 
@@ -37,7 +37,7 @@ export async function submitDriverApplication(
 ): Promise<DriverProfile> {
   const nowMs = context.clock.getNowMs();
   await runTransaction(context.pool, async (transaction) => {
-    await lockActiveAccount(transaction, userId);
+    await lockEditableAccount(transaction, userId);
     const profile = await findDriverProfile(transaction, userId);
     if (profile && profile.approval !== 'rejected' && isSameApplication(profile, application)) {
       return;
@@ -55,7 +55,7 @@ export async function submitDriverApplication(
     // Checked after the write, which waits for a concurrent deletion of the CPF's previous owner.
     if (await isCpfReserved(transaction, application.cpf)) throw new ConflictError('CPF_IN_USE');
   });
-  publishDriverChange(context, userId);
+  publishAccountChange(context, { id: userId, role: 'driver' });
   return getDriverProfile(context.pool, userId);
 }
 
@@ -65,7 +65,7 @@ export async function setDriverAvailability(
   online: boolean,
 ): Promise<DriverProfile> {
   await runTransaction(context.pool, async (transaction) => {
-    await lockActiveAccount(transaction, userId);
+    await lockEditableAccount(transaction, userId);
     const profile = await findDriverProfile(transaction, userId);
     if (!profile || (online && profile.approval !== 'approved')) {
       throw new ForbiddenError('DRIVER_NOT_APPROVED');

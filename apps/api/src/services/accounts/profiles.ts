@@ -8,8 +8,8 @@ import { findOpenRide } from '../../database/repositories/rideViews';
 import { deleteUserSessions } from '../../database/repositories/sessions';
 import { getUser, updateUser } from '../../database/repositories/users';
 import { ConflictError, ForbiddenError, UnprocessableError } from '../../errors/appErrors';
-import { publishDriverChange } from './accountEvents';
-import { lockActiveAccount } from './accountGuards';
+import { publishAccountChange } from './accountEvents';
+import { lockEditableAccount } from './accountGuards';
 import { assertOwnPhoto } from './photos';
 
 async function assertCityActive(database: Database, cityId: string): Promise<void> {
@@ -32,7 +32,7 @@ export async function registerUser(
 ): Promise<User> {
   const { role, name, cityId } = registration;
   await runTransaction(context.pool, async (transaction) => {
-    const user = await lockActiveAccount(transaction, userId);
+    const user = await lockEditableAccount(transaction, userId);
     const isRepeat = user.role === role && user.name === name && user.cityId === cityId;
     if (isRepeat) return;
     if (user.role !== null) throw new ConflictError('ALREADY_REGISTERED');
@@ -44,8 +44,10 @@ export async function registerUser(
     }
   });
   await context.realtime.revalidateSockets(userId);
-  context.realtime.emitToUser(userId, 'account:changed', null);
-  return getUser(context.pool, userId);
+
+  const user = await getUser(context.pool, userId);
+  publishAccountChange(context, user);
+  return user;
 }
 
 export async function updateProfile(
@@ -54,7 +56,7 @@ export async function updateProfile(
   changes: { name?: string; photoId?: string; cityId?: string },
 ): Promise<User> {
   await runTransaction(context.pool, async (transaction) => {
-    const user = await lockActiveAccount(transaction, userId);
+    const user = await lockEditableAccount(transaction, userId);
     const { name = user.name, photoId = user.photoId, cityId = user.cityId } = changes;
 
     if (photoId) {
@@ -72,7 +74,7 @@ export async function updateProfile(
     await updateUser(transaction, userId, changes);
   });
 
-  if (role === 'driver') publishDriverChange(context, userId);
-  else context.realtime.emitToUser(userId, 'account:changed', null);
-  return getUser(context.pool, userId);
+  const user = await getUser(context.pool, userId);
+  publishAccountChange(context, user);
+  return user;
 }

@@ -18,7 +18,11 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@rnmapbox/maps/setup-jest'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      // Its React Native build needs XMLHttpRequest, which Jest lacks.
+      '^axios$': require.resolve('axios'),
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
   };
 }

@@ -36,3 +36,13 @@ export const colors = {
 } as const;
 
 export type ColorName = keyof typeof colors;
+
+/** The fill and content colours of pills, notices and icon tiles. */
+export const tones = {
+  neutral: { fill: 'surfaceVariant', content: 'onSurfaceVariant' },
+  success: { fill: 'primaryContainer', content: 'onPrimaryContainer' },
+  warning: { fill: 'warningContainer', content: 'onWarningContainer' },
+  error: { fill: 'errorContainer', content: 'onErrorContainer' },
+} as const satisfies Record<string, { fill: ColorName; content: ColorName }>;
+
+export type Tone = keyof typeof tones;

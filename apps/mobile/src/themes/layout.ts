@@ -9,7 +9,13 @@ export const radii = {
   full: 999,
 } as const;
 
-export const sizes = { touchTarget: 44, input: 52, button: 56, rideButton: 64 } as const;
+export const sizes = {
+  touchTarget: 44,
+  input: 52,
+  button: 56,
+  rideButton: 64,
+  topBar: 64,
+} as const;
 
 /** Values for the `boxShadow` style. */
 export const shadows = {

@@ -1,0 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../themes';
+
+export function Divider() {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({ divider: { height: 1, backgroundColor: colors.outline } });

@@ -1,0 +1,69 @@
+import type { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+/** A field passes its container when it gains the focus, and null when it loses it. */
+export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
+
+interface FieldScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  component?: typeof ScrollView | typeof BottomSheetScrollView;
+  contentStyle: StyleProp<ViewStyle>;
+  onContentLayout?: (event: LayoutChangeEvent) => void;
+  children: ReactNode;
+}
+
+/**
+ * Centres the focused field, with its label and error, also after the keyboard shrinks the view.
+ * react-hook-form focuses the first invalid field, so a failed submission scrolls to it.
+ */
+export function FieldScrollView({
+  component = ScrollView,
+  contentStyle,
+  onContentLayout,
+  refreshControl,
+  children,
+}: FieldScrollViewProps) {
+  const ScrollComponent = component as typeof ScrollView;
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const fieldRef = useRef<View>(null);
+  const viewportHeightRef = useRef(0);
+
+  const centerField = useCallback((field: View | null) => {
+    fieldRef.current = field;
+    if (!field || !contentRef.current) return;
+    field.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = top - (viewportHeightRef.current - height) / 2;
+      scrollRef.current?.scrollTo({ y: Math.max(0, offset) });
+    });
+  }, []);
+
+  function handleLayout(event: LayoutChangeEvent) {
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+    centerField(fieldRef.current);
+  }
+
+  return (
+    <ScrollComponent
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+      refreshControl={refreshControl}
+      onLayout={handleLayout}
+    >
+      <View ref={contentRef} collapsable={false} style={contentStyle} onLayout={onContentLayout}>
+        <FocusedFieldContext value={centerField}>{children}</FocusedFieldContext>
+      </View>
+    </ScrollComponent>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

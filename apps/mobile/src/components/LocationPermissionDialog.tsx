@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../device/DeviceServicesContext';
+import { useAppClient } from '../hooks/AppClientContext';
+import { useAppState } from '../hooks/useAppState';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Notice } from './Notice';
+
+interface LocationPermissionDialogProps {
+  purpose: 'city' | 'passenger' | 'driver';
+  /** Called when the user accepts the system prompt. */
+  onGranted?: () => unknown;
+  onClose: () => void;
+}
+
+/** Explains how the location is used before the system asks, as Google Play requires. */
+export function LocationPermissionDialog({
+  purpose,
+  onGranted,
+  onClose,
+}: LocationPermissionDialogProps) {
+  const { t } = useTranslation();
+  const { location } = useDeviceServices();
+  const { requestLocationPermission } = useAppClient();
+  const canAskAgain = useAppState((state) => state.locationPermission?.canAskAgain ?? true);
+
+  async function requestPermission() {
+    if (!canAskAgain) return location.openSettings('permission');
+    const { status } = await requestLocationPermission();
+    if (status === 'granted') await onGranted?.();
+  }
+
+  return (
+    <ConfirmDialog
+      icon="map-marker-radius-outline"
+      title={t('common.locationPermission.title')}
+      message={t(`common.locationPermission.${purpose}`)}
+      confirmLabel={t(canAskAgain ? 'common.continue' : 'common.openSettings')}
+      cancelLabel={t('common.notNow')}
+      onConfirm={requestPermission}
+      onClose={onClose}
+    >
+      {!canAskAgain && <Notice message={t('common.locationPermission.blocked')} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,12 @@
+import { ProfileScreen } from '../screens/common/ProfileScreen';
+import { TrustedContactsScreen } from '../screens/common/TrustedContactsScreen';
+import { SCREEN_OPTIONS, Stack } from './stack';
+
+export function DriverNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="TrustedContacts" component={TrustedContactsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import type { NotificationKind, Role } from '@pertinho/shared';
+import { useEffect } from 'react';
+import { useDeviceServices } from '../device/DeviceServicesContext';
+import { useAppClient } from '../hooks/AppClientContext';
+import { selectRide } from '../store/rideSelectors';
+import type { ScreenNameWithoutParams } from './types';
+import { useOpenSection } from './useOpenSection';
+
+function getTargetScreen(
+  role: Role,
+  kind: NotificationKind,
+  hasChat: boolean,
+): ScreenNameWithoutParams {
+  if (role === 'operator') return kind === 'account' ? 'Drivers' : 'Alerts';
+  return kind === 'chat' && hasChat ? 'Chat' : 'Home';
+}
+
+/** Render it after the role's navigator: its listener receives the tap that launched the app. */
+export function NotificationTapHandler({ role }: { role: Role }) {
+  const { notifications } = useDeviceServices();
+  const { store } = useAppClient();
+  const openSection = useOpenSection();
+
+  useEffect(
+    () =>
+      notifications.addTapListener((kind) => {
+        const hasChat = Boolean(selectRide(store.getState())?.driver);
+        openSection(getTargetScreen(role, kind, hasChat));
+      }),
+    [notifications, store, role, openSection],
+  );
+
+  return null;
+}

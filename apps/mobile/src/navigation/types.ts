@@ -1,0 +1,51 @@
+import type { PartyRole } from '@pertinho/shared';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+type AuthParamList = {
+  Phone: undefined;
+  Code: { phone: string; resendAtMs: number };
+  Role: undefined;
+  City: { role: PartyRole; name: string };
+};
+
+type CommonParamList = {
+  Profile: undefined;
+  Suspended: undefined;
+};
+
+/** The screens that both a passenger and a driver have. `Home` also shows the current ride. */
+type PartyParamList = {
+  Home: undefined;
+  Chat: undefined;
+  History: undefined;
+  TrustedContacts: undefined;
+};
+
+type OperatorParamList = {
+  Alerts: undefined;
+  ActiveRides: undefined;
+  Drivers: undefined;
+  Fares: undefined;
+  Accounts: undefined;
+};
+
+export type RootStackParamList = AuthParamList &
+  CommonParamList &
+  PartyParamList &
+  OperatorParamList;
+
+type ScreenName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+export type ScreenNameWithoutParams = {
+  [Name in ScreenName]: undefined extends RootStackParamList[Name] ? Name : never;
+}[ScreenName];
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- It types `useNavigation()`.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,74 @@
+import type { UserState } from '@pertinho/shared';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { createAppClient } from '../src/services/appClient';
+import { createFakeDeviceServices, type FakeDeviceServices } from './fakeDeviceServices';
+import { createTokens, createUserState } from './fixtures';
+import { InMemoryApi } from './inMemoryApi';
+
+interface RenderOptions {
+  /** Overrides the response of `GET /me/state`, which is a passenger with no ride. */
+  state?: Partial<UserState>;
+  isSignedIn?: boolean;
+  services?: FakeDeviceServices;
+  /** Sets the responses that the first screen needs. */
+  setUpApi?: (api: InMemoryApi) => void;
+}
+
+const teardowns: (() => Promise<void>)[] = [];
+
+afterEach(async () => {
+  cleanup();
+  await Promise.all(teardowns.splice(0).map((tearDown) => tearDown()));
+});
+
+/**
+ * Renders the whole app with its real client, a fake phone and the in-memory API. A signed-in app
+ * has connected its socket and loaded its state when the promise resolves.
+ */
+export async function renderApp({
+  state,
+  isSignedIn = true,
+  services = createFakeDeviceServices(),
+  setUpApi,
+}: RenderOptions = {}) {
+  const api = new InMemoryApi(createUserState(state), services.clock.getWallTimeMs);
+  setUpApi?.(api);
+  const apiUrl = await api.startServer();
+  if (isSignedIn)
+    await services.secureStorage.setItem('pertinho.tokens', JSON.stringify(createTokens()));
+
+  const client = createAppClient({ apiUrl, services });
+  teardowns.push(() => {
+    client.dispose();
+    return api.stopServer();
+  });
+
+  render(<App services={services} client={client} />);
+  const expectedState = isSignedIn ? { isSynced: true } : { sessionStatus: 'signedOut' };
+  await waitFor(() => expect(client.store.getState()).toMatchObject(expectedState));
+  return { api, client, services };
+}
+
+/** Waits until the control is enabled, and presses it. */
+export async function pressControl(
+  role: Parameters<typeof screen.findByRole>[0],
+  name: string | RegExp,
+): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function openDrawerRow(name: string): Promise<void> {
+  await pressButton('Menu');
+  await pressButton(name);
+}

@@ -3,4 +3,10 @@ export * from './mapController';
 export { collectFeatures, toCoordinate } from './mapFeatures';
 export * from './mapLayers';
 export * from './mapRenderer';
-export { getOverviewCamera, type MapPin, type MapScene, type TrackedVehicle } from './mapScene';
+export {
+  getOverviewCamera,
+  isPositionUnknown,
+  type MapPin,
+  type MapScene,
+  type TrackedVehicle,
+} from './mapScene';

@@ -48,6 +48,11 @@ export interface MapScene {
   };
 }
 
+/** In these states the marker and the line are grey. */
+export function isPositionUnknown(connectionState: ConnectionState): boolean {
+  return connectionState === 'locationTimeout' || connectionState === 'clientDisconnected';
+}
+
 export function getPointFeatures({ pins = [], nearbyVehicles = [] }: MapScene): FeatureCollection {
   return collectFeatures([
     ...nearbyVehicles.map((vehicle) => createVehicleFeature(vehicle, 'nearby')),

@@ -23,7 +23,7 @@ import {
   createVehicleFeature,
 } from './mapFeatures';
 import type { MapLabel } from './mapRenderer';
-import type { TrackedVehicle } from './mapScene';
+import { isPositionUnknown, type TrackedVehicle } from './mapScene';
 
 /** The long part of the route is redrawn each time that the vehicle has driven this far. */
 const ROUTE_CHUNK_M = 200;
@@ -82,7 +82,7 @@ export class VehicleAnimation {
   }
 
   advanceFrame(nowMs: number): VehicleFrame {
-    const { category, connectionState, ageLabel, localSample } = this.vehicle;
+    const { category, connectionState, ageLabel } = this.vehicle;
     const position = this.getPosition(nowMs);
     // Off the route, the line stays as it was until a new route arrives.
     if (
@@ -93,9 +93,7 @@ export class VehicleAnimation {
       this.progress.offsetM = position.offsetM;
     }
 
-    const isUnknown =
-      connectionState === 'locationTimeout' || connectionState === 'clientDisconnected';
-    const variant = isUnknown && !localSample ? 'inactive' : 'active';
+    const variant = isPositionUnknown(connectionState) ? 'inactive' : 'active';
     const accuracyM = this.marker?.update.accuracyM ?? 0;
     const hasCircle = variant === 'active' && hasLowAccuracy({ accuracyM });
     const isAtRest = !this.marker || isMarkerAtRest(this.marker, nowMs);

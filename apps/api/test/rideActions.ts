@@ -86,7 +86,7 @@ export function sendCommand(server: TestServer, user: TestUser, ride: Ride, fiel
   return callApi(user, apiRoutes.sendRideCommand, { body: buildCommand(server, ride, fields) });
 }
 
-/** Records a drive east along the centre's street at 10 m/s, and advances the clock with it. */
+/** Records a drive along the centre's east-west street at 10 m/s, and advances the clock with it. */
 export async function recordDrive(
   server: TestServer,
   ride: Ride,
@@ -96,9 +96,10 @@ export async function recordDrive(
     isMocked = false,
   }: { fromEastM: number; toEastM: number; isMocked?: boolean },
 ): Promise<void> {
-  for (let eastM = fromEastM; eastM <= toEastM; eastM += DRIVING_STEP_M) {
-    if (eastM > fromEastM) server.clock.advanceTime(DRIVING_STEP_MS);
-    const { lat, lng } = getTestPosition(eastM, 0);
+  const stepM = toEastM < fromEastM ? -DRIVING_STEP_M : DRIVING_STEP_M;
+  for (let index = 0; index <= (toEastM - fromEastM) / stepM; index++) {
+    if (index > 0) server.clock.advanceTime(DRIVING_STEP_MS);
+    const { lat, lng } = getTestPosition(fromEastM + index * stepM, 0);
     await server.context.pool.query(
       `INSERT INTO location_samples (ride_id, sampled_at, lat, lng, accuracy_m, is_mocked)
        VALUES ($1, $2, $3, $4, 8, $5) ON CONFLICT DO NOTHING`,

@@ -1,0 +1,39 @@
+import { apiRoutes } from '@pertinho/shared';
+import { describe, expect, it } from 'vitest';
+import { callApi } from '../../../test/apiClient';
+import { createRide } from '../../../test/rideFactories';
+import { getTestPosition } from '../../../test/testCity';
+import { startTestServer, type TestServer } from '../../../test/testServer';
+import { createDriver, createPassenger } from '../../../test/userFactories';
+
+async function fetchNearbyVehicles(server: TestServer) {
+  const response = await callApi(await createPassenger(server), apiRoutes.listNearbyVehicles, {
+    query: getTestPosition(0, 0),
+  });
+  return response.body;
+}
+
+describe('GET /nearby-vehicles', () => {
+  it('gives a coarse position and no identifier', async () => {
+    const server = await startTestServer();
+    await createDriver(server, { position: { lat: -17.801234, lng: -50.902678 } });
+
+    expect(await fetchNearbyVehicles(server)).toEqual([
+      { category: 'car', lat: -17.801, lng: -50.903, headingDeg: 0 },
+    ]);
+  });
+
+  it('lists at most eight vehicles', async () => {
+    const server = await startTestServer();
+    await Promise.all(Array.from({ length: 9 }, () => createDriver(server)));
+
+    expect(await fetchNearbyVehicles(server)).toHaveLength(8);
+  });
+
+  it('omits a vehicle that carries a passenger', async () => {
+    const server = await startTestServer();
+    await createRide(server, 'in_progress');
+
+    expect(await fetchNearbyVehicles(server)).toEqual([]);
+  });
+});

@@ -1,10 +1,10 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Address, Position } from '@pertinho/shared';
 import CheapRuler from 'cheap-ruler';
 import type { Pool } from 'pg';
-import { buildRoutingTiles } from '../src/adapters/valhalla/routingTiles';
-import { encodeOsmPbf, type OsmMap } from './osmPbfWriter';
+import { importCity } from '../src/services/cityImport/importCity';
+import { writeCityDirectory } from './cityDirectoryWriter';
+import type { OsmMap } from './osmPbfWriter';
 
 export const TEST_CITY = {
   name: 'Quadrilândia',
@@ -57,15 +57,8 @@ function createGridMap(): OsmMap {
 
 /** Imports the test city and returns its id. */
 export async function importTestCity(pool: Pool, tilesDirectory: string): Promise<string> {
-  const { rows } = await pool.query(
-    `INSERT INTO cities (name, state, center_lat, center_lng, radius_km, time_zone)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
-    Object.values(TEST_CITY),
-  );
-  const mapFile = join(tilesDirectory, 'map.osm.pbf');
-  const routingDirectory = join(tilesDirectory, rows[0].id, 'routing');
-  await writeFile(mapFile, encodeOsmPbf(createGridMap()));
-  await mkdir(routingDirectory, { recursive: true });
-  await buildRoutingTiles(mapFile, routingDirectory);
-  return rows[0].id;
+  const cityDirectory = join(tilesDirectory, 'source');
+  await writeCityDirectory(cityDirectory, { city: TEST_CITY, map: createGridMap() });
+  const { cityId } = await importCity({ pool, tilesDirectory, cityDirectory });
+  return cityId;
 }

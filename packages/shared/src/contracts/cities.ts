@@ -14,6 +14,17 @@ export const citySchema = z.object({
 });
 export type City = z.infer<typeof citySchema>;
 
+/** The API's public vector tiles, at `<path>/<cityId>/<z>/<x>/<y>`. */
+export const BASE_MAP_TILES = { path: '/map-tiles', minZoom: 8, maxZoom: 14 } as const;
+
+/** The layers of a base map tile, and the values of their features' `kind` property. */
+export interface BaseMapLayerKinds {
+  areas: 'park' | 'water';
+  waterways: 'river' | 'stream';
+  roads: 'avenue' | 'collector' | 'street' | 'service';
+  labels: 'neighbourhood' | 'pointOfInterest';
+}
+
 export const MAX_ADDRESS_TEXT_LENGTH = 200;
 export const MAX_SEARCH_TEXT_LENGTH = 100;
 
@@ -30,9 +41,14 @@ export const addressResultSchema = addressSchema.extend({
 });
 export type AddressResult = z.infer<typeof addressResultSchema>;
 
+// Number('') is 0, which is a valid coordinate.
+const coordinateQuerySchema = z.transform<number, number>((value) =>
+  String(value).trim() === '' ? NaN : Number(value),
+);
+
 export const positionQuerySchema = z.object({
-  lat: z.coerce.number<number>().pipe(positionSchema.shape.lat),
-  lng: z.coerce.number<number>().pipe(positionSchema.shape.lng),
+  lat: coordinateQuerySchema.pipe(positionSchema.shape.lat),
+  lng: coordinateQuerySchema.pipe(positionSchema.shape.lng),
 });
 
 export const cityRoutes = {

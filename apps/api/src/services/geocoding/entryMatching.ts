@@ -1,0 +1,123 @@
+import { memoize, sumBy } from 'es-toolkit';
+import type { QueryReading } from './addressQuery';
+import type { Term } from './addressTerms';
+import { GENERIC_WORDS } from './addressVocabulary';
+import type { IndexedEntry, IndexedTerm, SearchIndex } from './searchIndex';
+import { getTermSimilarity } from './termSimilarity';
+
+const GENERIC_WORD_WEIGHT = 0.25;
+const MIN_QUERY_COVERAGE = 0.55;
+
+/** What a typed term counts for when it is found outside the entry's name. */
+const FIELD_WEIGHTS = { keywords: 0.95, detail: 0.85, city: 0.8 };
+
+/** A score is the share of the query that an entry covers, from 0 to 1, plus these parts. */
+const SCORE_WEIGHTS = { nameCoverage: 0.2, termOrder: 0.05, importance: 0.2, alias: -0.1 };
+
+export interface EntryMatch extends Pick<IndexedEntry, 'entry' | 'entryIndex'> {
+  reading: QueryReading;
+  score: number;
+}
+
+interface TypedTerm {
+  weight: number;
+  similarities: Map<IndexedTerm, number>;
+  citySimilarity: number;
+}
+
+function getTermWeight(term: Term): number {
+  return GENERIC_WORDS.has(term.canonical) ? GENERIC_WORD_WEIGHT : 1;
+}
+
+function getBestSimilarity(similarities: TypedTerm['similarities'], terms: IndexedTerm[]): number {
+  return terms.reduce((best, term) => Math.max(best, similarities.get(term) ?? 0), 0);
+}
+
+function createTypedTerm(index: SearchIndex, typed: Term): TypedTerm {
+  const similarities = new Map<IndexedTerm, number>();
+  for (const term of index.terms) {
+    const similarity = getTermSimilarity(typed, term);
+    if (similarity > 0) similarities.set(term, similarity);
+  }
+  const citySimilarity = getBestSimilarity(similarities, index.cityTerms);
+  return { weight: getTermWeight(typed), similarities, citySimilarity };
+}
+
+function getSimilarityOutsideName(typed: TypedTerm, { keywords, detail }: IndexedEntry): number {
+  return Math.max(
+    FIELD_WEIGHTS.keywords * getBestSimilarity(typed.similarities, keywords),
+    FIELD_WEIGHTS.detail * getBestSimilarity(typed.similarities, detail),
+    FIELD_WEIGHTS.city * typed.citySimilarity,
+  );
+}
+
+function findNameTerm(typed: TypedTerm, name: IndexedTerm[], usedIndexes: number[]) {
+  let best = { index: -1, similarity: 0, weight: 0 };
+  name.forEach((term, index) => {
+    const similarity = typed.similarities.get(term) ?? 0;
+    if (similarity > best.similarity && !usedIndexes.includes(index)) {
+      best = { index, similarity, weight: getTermWeight(term) };
+    }
+  });
+  return best;
+}
+
+/** Returns the score of one name of `candidate`, or 0 if too little of the query matches. */
+function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: IndexedTerm[]): number {
+  const usedIndexes: number[] = [];
+  let matchedQueryWeight = 0;
+  let matchedNameWeight = 0;
+  for (const typed of typedTerms) {
+    const nameTerm = findNameTerm(typed, name, usedIndexes);
+    const similarity = Math.max(nameTerm.similarity, getSimilarityOutsideName(typed, candidate));
+    matchedQueryWeight += typed.weight * similarity;
+    if (similarity > 0 && similarity === nameTerm.similarity) {
+      usedIndexes.push(nameTerm.index);
+      matchedNameWeight += nameTerm.weight * similarity;
+    }
+  }
+
+  const queryCoverage = matchedQueryWeight / sumBy(typedTerms, (typed) => typed.weight);
+  if (queryCoverage < MIN_QUERY_COVERAGE) return 0;
+  const isInOrder = usedIndexes.every(
+    (nameIndex, index) => nameIndex > (usedIndexes[index - 1] ?? -1),
+  );
+  return (
+    queryCoverage +
+    (SCORE_WEIGHTS.nameCoverage * matchedNameWeight) / sumBy(name, getTermWeight) +
+    SCORE_WEIGHTS.termOrder * Number(isInOrder) +
+    SCORE_WEIGHTS.alias * Number(name !== candidate.names[0])
+  );
+}
+
+/** Returns the entries that have a typed term. "Rua" selects entries only when typed alone. */
+function listCandidates(typedTerms: TypedTerm[]): Set<IndexedEntry> {
+  const maxWeight = Math.max(...typedTerms.map((typed) => typed.weight));
+  const candidates = new Set<IndexedEntry>();
+  for (const { similarities } of typedTerms.filter((typed) => typed.weight === maxWeight)) {
+    for (const term of similarities.keys()) term.entries.forEach((entry) => candidates.add(entry));
+  }
+  return candidates;
+}
+
+/** Returns the entries that match one of `readings`, each under its best reading, best first. */
+export function matchEntries(index: SearchIndex, readings: QueryReading[]): EntryMatch[] {
+  const getTypedTerm = memoize((term: Term) => createTypedTerm(index, term));
+  const matches = new Map<number, EntryMatch>();
+  for (const reading of readings) {
+    const typedTerms = reading.terms.map(getTypedTerm);
+    for (const candidate of listCandidates(typedTerms)) {
+      const { entry, entryIndex, names } = candidate;
+      if (reading.houseNumber && entry.kind !== 'street') continue;
+      const nameScore = Math.max(...names.map((name) => scoreName(typedTerms, candidate, name)));
+      if (nameScore === 0) continue;
+      // A house number selects the stretch of a street, however minor that stretch is.
+      const importance = reading.houseNumber ? 0 : entry.importance;
+      const score = nameScore + SCORE_WEIGHTS.importance * importance;
+      if (score > (matches.get(entryIndex)?.score ?? 0)) {
+        matches.set(entryIndex, { entry, entryIndex, reading, score });
+      }
+    }
+  }
+  return [...matches.values()].sort((first, second) => second.score - first.score);
+}

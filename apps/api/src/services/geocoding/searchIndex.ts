@@ -1,0 +1,41 @@
+import type { AddressEntry } from '../../database/repositories/addresses';
+import { parseTerms, type Term } from './addressTerms';
+
+/** A distinct term of the city, with the entries that have it in a name or a keyword. */
+export interface IndexedTerm extends Term {
+  entries: IndexedEntry[];
+}
+
+export interface IndexedEntry {
+  entry: AddressEntry;
+  entryIndex: number;
+  /** The label, then each alias. */
+  names: IndexedTerm[][];
+  keywords: IndexedTerm[];
+  detail: IndexedTerm[];
+}
+
+export interface SearchIndex {
+  terms: IndexedTerm[];
+  /** The city's name and state, which people add to any address. */
+  cityTerms: IndexedTerm[];
+}
+
+export function createSearchIndex(entries: AddressEntry[], cityName: string): SearchIndex {
+  const termsByText = new Map<string, IndexedTerm>();
+  const indexText = (text: string) =>
+    parseTerms(text).map((term) => {
+      const indexedTerm = termsByText.get(term.text) ?? { entries: [], ...term };
+      termsByText.set(term.text, indexedTerm);
+      return indexedTerm;
+    });
+
+  for (const [entryIndex, entry] of entries.entries()) {
+    const names = [entry.label, ...entry.aliases].map(indexText).filter((name) => name.length > 0);
+    const keywords = indexText(entry.keywords);
+    const indexedEntry = { entry, entryIndex, names, keywords, detail: indexText(entry.detail) };
+    for (const term of new Set(keywords.concat(...names))) term.entries.push(indexedEntry);
+  }
+  const cityTerms = indexText(cityName);
+  return { terms: [...termsByText.values()], cityTerms };
+}

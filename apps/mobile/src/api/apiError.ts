@@ -4,6 +4,8 @@ import { i18n } from '../translations';
 /** Failures that the phone detects by itself. */
 type ClientErrorCode =
   | 'NETWORK_ERROR'
+  | 'SIGNED_OUT'
+  | 'NO_CURRENT_RIDE'
   | 'SIGN_OUT_RIDE_ACTIVE'
   | 'OUTBOX_NOT_EMPTY'
   | 'LOCATION_DENIED'

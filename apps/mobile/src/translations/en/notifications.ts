@@ -14,7 +14,6 @@ export const notifications: Translations['notifications'] = {
   endedEarly: { title: 'Ride ended', body: 'Tap to see the amount to collect.' },
   noDriver: { title: 'No drivers available', body: 'Tap to try again.' },
   offer: { title: 'New ride request', body: 'Pickup at {{pickup}}. Tap to respond.' },
-  refusal: { title: 'Your last action was not accepted' },
   locationTask: {
     driver: {
       title: 'Pertinho is using your location',
@@ -27,6 +26,8 @@ export const notifications: Translations['notifications'] = {
   },
   errors: {
     NETWORK_ERROR: 'Cannot reach Pertinho. Check your connection and try again.',
+    SIGNED_OUT: 'Your session has ended. Sign in again.',
+    NO_CURRENT_RIDE: 'You have no ride at the moment.',
     SIGN_OUT_RIDE_ACTIVE: 'Finish or cancel your ride before signing out.',
     OUTBOX_NOT_EMPTY: 'Some of your ride data has not been sent. Connect to the internet first.',
     LOCATION_DENIED: 'Allow location access to go online.',

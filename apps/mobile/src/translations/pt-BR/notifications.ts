@@ -12,7 +12,6 @@ export const notifications = {
   endedEarly: { title: 'Corrida encerrada', body: 'Toque para ver o valor a receber.' },
   noDriver: { title: 'Nenhum motorista disponível', body: 'Toque para tentar de novo.' },
   offer: { title: 'Nova corrida', body: 'Embarque em {{pickup}}. Toque para responder.' },
-  refusal: { title: 'Sua última ação não foi aceita' },
   locationTask: {
     driver: {
       title: 'Pertinho está usando sua localização',
@@ -25,6 +24,8 @@ export const notifications = {
   },
   errors: {
     NETWORK_ERROR: 'Sem conexão com o Pertinho. Confira sua internet e tente de novo.',
+    SIGNED_OUT: 'Sua sessão terminou. Entre de novo.',
+    NO_CURRENT_RIDE: 'Você não tem uma corrida no momento.',
     SIGN_OUT_RIDE_ACTIVE: 'Termine ou cancele sua corrida antes de sair.',
     OUTBOX_NOT_EMPTY: 'Ainda há dados da sua corrida para enviar. Conecte-se à internet primeiro.',
     LOCATION_DENIED: 'Permita o acesso à localização para ficar online.',

@@ -1,0 +1,100 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { onTestFinished } from 'vitest';
+
+const LOOPBACK_HOST = '127.0.0.1';
+
+type Direction = 'toServer' | 'toClient';
+
+export interface LoopbackProxy {
+  port: number;
+  /** `http://127.0.0.1:<port>` */
+  url: string;
+  /** The bytes forwarded so far in both directions, without TCP and TLS overhead. */
+  getForwardedByteCount(): number;
+  /** Closes the open connections, and each new one, until `restore`. */
+  cut(): void;
+  /** Discards the traffic of both directions and closes nothing, as a dead zone does. */
+  blackhole(): void;
+  dropDirection(direction: Direction): void;
+  /** Closes the open connections, and from then on forwards only plain HTTP. */
+  blockWebSockets(): void;
+  /** Ends every fault. A connection that lost data is closed, because its stream has a gap. */
+  restore(): void;
+}
+
+/** Starts a TCP proxy to `targetPort` on this machine. It stops when the current test finishes. */
+export async function startLoopbackProxy(targetPort: number): Promise<LoopbackProxy> {
+  const connections = new Set<{ hasLostData: boolean; close(): void }>();
+  const droppedDirections = new Set<Direction>();
+  let isCut = false;
+  let isWebSocketBlocked = false;
+  let forwardedByteCount = 0;
+  const closeConnections = () => connections.forEach((connection) => connection.close());
+
+  function handleConnection(clientSocket: Socket): void {
+    if (isCut) return void clientSocket.destroy();
+    const serverSocket = connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true });
+    const connection = {
+      hasLostData: false,
+      close() {
+        connections.delete(connection);
+        clientSocket.destroy();
+        serverSocket.destroy();
+      },
+    };
+    connections.add(connection);
+
+    function forwardTraffic(source: Socket, target: Socket, direction: Direction): void {
+      source.on('data', (chunk: Buffer) => {
+        if (droppedDirections.has(direction)) {
+          connection.hasLostData = true;
+        } else if (isWebSocketBlocked && /^upgrade: websocket/im.test(chunk.toString())) {
+          connection.close();
+        } else {
+          forwardedByteCount += chunk.length;
+          target.write(chunk);
+        }
+      });
+      // An error is followed by `close`.
+      source.on('error', () => {});
+      source.on('close', () => {
+        if (target.destroyed) connection.close();
+        else if (droppedDirections.has(direction)) connection.hasLostData = true;
+        else target.end();
+      });
+    }
+    forwardTraffic(clientSocket, serverSocket, 'toServer');
+    forwardTraffic(serverSocket, clientSocket, 'toClient');
+  }
+
+  const server = createServer({ noDelay: true }, handleConnection);
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  onTestFinished(() => {
+    server.close();
+    closeConnections();
+  });
+
+  const { port } = server.address() as AddressInfo;
+  return {
+    port,
+    url: `http://${LOOPBACK_HOST}:${port}`,
+    getForwardedByteCount: () => forwardedByteCount,
+    cut() {
+      isCut = true;
+      closeConnections();
+    },
+    blackhole: () => void droppedDirections.add('toServer').add('toClient'),
+    dropDirection: (direction) => void droppedDirections.add(direction),
+    blockWebSockets() {
+      isWebSocketBlocked = true;
+      closeConnections();
+    },
+    restore() {
+      isCut = false;
+      isWebSocketBlocked = false;
+      droppedDirections.clear();
+      connections.forEach((connection) => connection.hasLostData && connection.close());
+    },
+  };
+}

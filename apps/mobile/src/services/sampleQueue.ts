@@ -1,0 +1,105 @@
+import { SAMPLE_INTERVAL_MS, locationSampleSchema, type LocationSample } from '@pertinho/shared';
+import { z } from 'zod';
+import type { KeyValueStorage } from '../device/types';
+import { createStoredValue } from '../store/storedValue';
+import type { TimeCorrection } from './serverClock';
+
+/** Twelve hours of samples, about 1 MB. Past it the oldest chunk is dropped. */
+export const MAX_QUEUED_SAMPLE_COUNT = (12 * 60 * 60_000) / SAMPLE_INTERVAL_MS;
+const CHUNK_SIZE = 60;
+
+const indexSchema = z.object({ ownerId: z.string(), chunkIds: z.array(z.int()) });
+const chunkSchema = z.array(locationSampleSchema);
+
+interface Chunk {
+  id: number;
+  samples: LocationSample[];
+}
+
+/** The unacknowledged samples of one user. Adding one rewrites a single chunk, not the backlog. */
+export class SampleQueue {
+  private readonly storedIndex;
+  private ownerId: string | null = null;
+  private chunks: Chunk[] = [];
+
+  constructor(private readonly storage: KeyValueStorage) {
+    this.storedIndex = createStoredValue(storage, 'samples', indexSchema);
+  }
+
+  /** Loads the samples of `ownerId`, and erases those of any other user. */
+  async open(ownerId: string | null): Promise<void> {
+    const index = await this.storedIndex.read();
+    const chunkIds = index?.chunkIds ?? [];
+    if (index?.ownerId === ownerId) {
+      this.chunks = await Promise.all(
+        chunkIds.map(async (id) => ({ id, samples: (await this.getStoredChunk(id).read()) ?? [] })),
+      );
+    } else {
+      this.chunks = [];
+      await Promise.all(chunkIds.map((id) => this.getStoredChunk(id).remove()));
+      await this.storedIndex.remove();
+    }
+    this.ownerId = ownerId;
+  }
+
+  /** Empties the queue in memory and leaves it in storage. */
+  close(): void {
+    this.ownerId = null;
+    this.chunks = [];
+  }
+
+  /** Returns the samples in the order that they were added. */
+  listSamples(): LocationSample[] {
+    return this.chunks.flatMap((chunk) => chunk.samples);
+  }
+
+  addSample(sample: LocationSample): Promise<void> {
+    const chunks = [...this.chunks];
+    if (this.listSamples().length >= MAX_QUEUED_SAMPLE_COUNT) chunks.shift();
+    const lastChunk = chunks.pop() ?? { id: 0, samples: [] };
+    return this.saveChunks(
+      lastChunk.samples.length < CHUNK_SIZE
+        ? [...chunks, { id: lastChunk.id, samples: [...lastChunk.samples, sample] }]
+        : [...chunks, lastChunk, { id: lastChunk.id + 1, samples: [sample] }],
+    );
+  }
+
+  /** `samples` are elements of `listSamples()`. */
+  removeSamples(samples: LocationSample[]): Promise<void> {
+    const removedSamples = new Set(samples);
+    const chunks = this.chunks.map((chunk) => {
+      const keptSamples = chunk.samples.filter((sample) => !removedSamples.has(sample));
+      return keptSamples.length < chunk.samples.length ? { ...chunk, samples: keptSamples } : chunk;
+    });
+    // The last chunk stays when empty, so that a connected phone never rewrites the index.
+    return this.saveChunks(
+      chunks.filter((chunk, index) => chunk.samples.length > 0 || index === chunks.length - 1),
+    );
+  }
+
+  correctTimes(correctTime: TimeCorrection): Promise<void> {
+    // In place, because an upload in flight identifies its samples by reference.
+    for (const sample of this.listSamples()) sample.ts = correctTime(sample.ts);
+    return this.saveChunks(this.chunks.map((chunk) => ({ ...chunk })));
+  }
+
+  private getStoredChunk(id: number) {
+    return createStoredValue(this.storage, `samples.${id}`, chunkSchema);
+  }
+
+  /** Replaces the chunks, and writes only what differs. */
+  private async saveChunks(chunks: Chunk[]): Promise<void> {
+    const { ownerId, chunks: previousChunks } = this;
+    if (ownerId === null) return;
+    this.chunks = chunks;
+    const chunkIds = chunks.map((chunk) => chunk.id);
+    const changedChunks = chunks.filter((chunk) => !previousChunks.includes(chunk));
+    const removedChunks = previousChunks.filter((chunk) => !chunkIds.includes(chunk.id));
+    const hasIndexChanged = removedChunks.length > 0 || chunks.length > previousChunks.length;
+    await Promise.all([
+      ...removedChunks.map(({ id }) => this.getStoredChunk(id).remove()),
+      ...(hasIndexChanged ? [this.storedIndex.write({ ownerId, chunkIds })] : []),
+      ...changedChunks.map(({ id, samples }) => this.getStoredChunk(id).write(samples)),
+    ]);
+  }
+}

@@ -1,0 +1,62 @@
+import type { AppState } from './appStore';
+import { selectHasActiveRide } from './rideSelectors';
+
+export function selectConnectivity(state: AppState): 'online' | 'slow' | 'unreachable' | 'offline' {
+  if (!state.hasNetwork) return 'offline';
+  if (!state.isServerReachable) return 'unreachable';
+  return state.slowRequestCount > 0 ? 'slow' : 'online';
+}
+
+export function selectIsDisconnected(state: AppState): boolean {
+  return !state.hasNetwork || !state.isServerReachable;
+}
+
+/** A driver is `online` only once both the server and the location task agree. */
+export function selectAvailability(state: AppState): 'offline' | 'connecting' | 'online' {
+  if (state.pendingAvailability === 'online') return 'connecting';
+  if (state.pendingAvailability === 'offline' || !state.driverProfile?.online) return 'offline';
+  return state.locationTaskStatus === 'stopped' ? 'connecting' : 'online';
+}
+
+export function selectEmergencyStatus(state: AppState): 'none' | 'queued' | 'delivered' {
+  if (state.outbox.some((entry) => entry.event === 'emergency:alert')) return 'queued';
+  return state.emergency ? 'delivered' : 'none';
+}
+
+export function selectNeedsLocationTask(state: AppState): boolean {
+  return (
+    selectAvailability(state) !== 'offline' ||
+    selectHasActiveRide(state) ||
+    selectEmergencyStatus(state) !== 'none'
+  );
+}
+
+/** A passenger's position leaves the phone only for a share link or an emergency. */
+export function selectCanUploadSamples(state: AppState): boolean {
+  if (state.user?.role === 'driver' || selectEmergencyStatus(state) !== 'none') return true;
+  return state.shareUrl !== null && selectHasActiveRide(state);
+}
+
+export type DeliveryStatus =
+  | 'inactive'
+  | 'delivering'
+  | 'noNetwork'
+  | 'gpsOff'
+  | 'permissionDenied'
+  | 'permissionApproximate'
+  | 'batteryRestricted'
+  | 'noGpsSignal';
+
+/** Returns whether the user's position reaches the server and, if not, the cause. */
+export function selectDeliveryStatus(state: AppState): DeliveryStatus {
+  const permission = state.locationPermission;
+  if (!selectNeedsLocationTask(state)) return 'inactive';
+  if (permission && permission.status !== 'granted') return 'permissionDenied';
+  if (permission?.isApproximate) return 'permissionApproximate';
+  if (!state.isGpsEnabled) return 'gpsOff';
+  if (selectIsDisconnected(state)) return 'noNetwork';
+  // Android restricts nearly every app by default, so the restriction alone is not a fault.
+  if (state.isBatteryRestricted && state.hasStalledInBackground) return 'batteryRestricted';
+  const isStarting = state.pendingAvailability === 'online';
+  return state.locationTaskStatus === 'running' || isStarting ? 'delivering' : 'noGpsSignal';
+}

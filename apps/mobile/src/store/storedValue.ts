@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+import type { KeyValueStorage } from '../device/types';
+
+/**
+ * A JSON value under `key`. A failed write is ignored: the value stays in memory, so a phone with
+ * a full disk still sends it, and the next write replaces the whole value.
+ */
+export function createStoredValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+) {
+  const storageKey = `pertinho.${key}`;
+  return {
+    /** Returns null for a missing or corrupt value, and rejects if the storage is unreadable. */
+    async read(): Promise<Value | null> {
+      const json = await storage.getItem(storageKey);
+      try {
+        return json === null ? null : schema.parse(JSON.parse(json));
+      } catch {
+        return null;
+      }
+    },
+    write: (value: Value) => storage.setItem(storageKey, JSON.stringify(value)).catch(() => {}),
+    remove: () => storage.removeItem(storageKey).catch(() => {}),
+  };
+}

@@ -3,7 +3,7 @@ import { getOnlyRow, type Database } from '../pool';
 
 export type CityDefinition = Omit<City, 'id' | 'active'>;
 
-const CITY_COLUMNS = `
+export const CITY_COLUMNS = `
   id, name, state, json_build_object('lat', center_lat, 'lng', center_lng) AS center,
   radius_km AS "radiusKm", time_zone AS "timeZone", active`;
 

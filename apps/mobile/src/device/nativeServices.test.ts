@@ -1,0 +1,76 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as SecureStore from 'expo-secure-store';
+import { NativeModules } from 'react-native';
+import { createNativeServices } from './nativeServices';
+
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn().mockResolvedValue(undefined),
+  deactivateKeepAwake: jest.fn().mockResolvedValue(undefined),
+}));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  setItemAsync: jest.fn(),
+}));
+jest.mock('./location', () => ({}));
+jest.mock('./notifications', () => ({}));
+
+const services = createNativeServices({
+  apiUrl: 'https://api.example.com',
+  mapboxAccessToken: 'pk.token',
+});
+
+it('turns Mapbox telemetry off', () => {
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+it('checks reachability against the API and no third party', () => {
+  expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0]).toMatchObject({
+    reachabilityUrl: 'https://api.example.com/health/live',
+    useNativeReachability: false,
+  });
+});
+
+it.each([
+  [
+    { isConnected: null, isInternetReachable: undefined },
+    { isConnected: true, isServerReachable: null },
+  ],
+  [
+    { isConnected: true, isInternetReachable: false },
+    { isConnected: true, isServerReachable: false },
+  ],
+  [
+    { isConnected: false, isInternetReachable: false },
+    { isConnected: false, isServerReachable: false },
+  ],
+])('reads the network state %j as %j', (netInfoState, expectedState) => {
+  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0](netInfoState as NetInfoState);
+
+  expect(services.network.getState()).toEqual(expectedState);
+});
+
+it('fault case 7: stores a token where a locked iPhone can read it', async () => {
+  await services.secureStorage.setItem('tokens', 'value');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('tokens', 'value', {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
+
+it("releases only the caller's own hold on the screen", () => {
+  const releaseFirstHold = services.keepScreenAwake();
+  services.keepScreenAwake();
+
+  releaseFirstHold();
+
+  const [firstCall, secondCall] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([firstCall]);
+  expect(secondCall).not.toEqual(firstCall);
+});

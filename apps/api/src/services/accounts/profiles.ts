@@ -25,6 +25,14 @@ export async function assertProfileUnlocked(database: Database, userId: string):
   }
 }
 
+async function publishProfile(context: BaseContext, userId: string): Promise<User> {
+  // A socket holds its user's role and city.
+  await context.realtime.revalidateSockets(userId);
+  const user = await getUser(context.pool, userId);
+  publishAccountChange(context, user);
+  return user;
+}
+
 export async function registerUser(
   context: BaseContext,
   { userId, sessionId }: Caller,
@@ -43,11 +51,7 @@ export async function registerUser(
       await deleteUserSessions(transaction, userId, { exceptSessionId: sessionId });
     }
   });
-  await context.realtime.revalidateSockets(userId);
-
-  const user = await getUser(context.pool, userId);
-  publishAccountChange(context, user);
-  return user;
+  return publishProfile(context, userId);
 }
 
 export async function updateProfile(
@@ -73,8 +77,5 @@ export async function updateProfile(
     }
     await updateUser(transaction, userId, changes);
   });
-
-  const user = await getUser(context.pool, userId);
-  publishAccountChange(context, user);
-  return user;
+  return publishProfile(context, userId);
 }

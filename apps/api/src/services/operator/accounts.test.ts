@@ -1,0 +1,38 @@
+import { apiRoutes } from '@pertinho/shared';
+import { describe, expect, it } from 'vitest';
+import { queryRows } from '../../../test/accountFlows';
+import { callApi } from '../../../test/apiClient';
+import { startTestServer } from '../../../test/testServer';
+import { createDriver, createOperator, createPassenger } from '../../../test/userFactories';
+
+const DRIVER_NAME = 'João da Conceição';
+
+async function searchNames(text: string): Promise<string[]> {
+  const server = await startTestServer();
+  await createDriver(server, { name: DRIVER_NAME });
+  await queryRows(server, "UPDATE users SET phone = '+5562987654321'");
+  await queryRows(server, "UPDATE vehicles SET plate = 'QRS4T56'");
+  await createPassenger(server);
+  const { body } = await callApi(await createOperator(server), apiRoutes.searchAccounts, {
+    query: { text },
+  });
+  return body.map(({ user }) => user.name);
+}
+
+describe('searching accounts', () => {
+  it.each([
+    'joao',
+    'CONCEIÇÃO joã',
+    '(62) 98765-4321',
+    '062987654321',
+    '98765-4321',
+    'qrs-4t56',
+    'QRS4',
+  ])('finds the driver by "%s"', async (text) => {
+    expect(await searchNames(text)).toEqual([DRIVER_NAME]);
+  });
+
+  it.each(['joao silva', '%', '_', '\\', "' OR 1=1 --"])('finds nobody by "%s"', async (text) => {
+    expect(await searchNames(text)).toEqual([]);
+  });
+});

@@ -1,0 +1,83 @@
+import { PAGE_SIZE, apiRoutes } from '@pertinho/shared';
+import { describe, expect, it } from 'vitest';
+import { queryRows, suspendAccount } from '../../../test/accountFlows';
+import { callApi } from '../../../test/apiClient';
+import { createRide } from '../../../test/rideFactories';
+import { startTestServer } from '../../../test/testServer';
+import { createOperator } from '../../../test/userFactories';
+
+const reason = 'Celular do motorista quebrou';
+
+async function createReviewedRide(stage: Parameters<typeof createRide>[1]) {
+  const server = await startTestServer();
+  const parties = await createRide(server, stage);
+  return {
+    server,
+    ...parties,
+    operator: await createOperator(server),
+    params: { rideId: parties.ride.id },
+  };
+}
+
+describe("the operators' rides", () => {
+  it('pages through the rides that have not ended, newest first', async () => {
+    const { server, operator } = await createReviewedRide('completed');
+    const activeRideIds = [];
+    for (let index = 0; index <= PAGE_SIZE; index++) {
+      server.clock.advanceTime(1);
+      activeRideIds.unshift((await createRide(server, 'accepted')).ride.id);
+    }
+
+    const { body: firstPage } = await callApi(operator, apiRoutes.listActiveRides);
+    const query = { cursor: firstPage.nextCursor ?? undefined };
+    const { body: secondPage } = await callApi(operator, apiRoutes.listActiveRides, { query });
+
+    expect([...firstPage.items, ...secondPage.items].map(({ ride }) => ride.id)).toEqual(
+      activeRideIds,
+    );
+    expect(firstPage.activeCount).toBe(PAGE_SIZE + 1);
+  });
+
+  it("shows a ride's ratings and the status of both accounts", async () => {
+    const { operator, passenger, driver, params } = await createReviewedRide('closed');
+    await callApi(passenger, apiRoutes.submitRating, { params, body: { stars: 1 } });
+    await suspendAccount(operator, driver.id);
+
+    const response = await callApi(operator, apiRoutes.getRideReview, { params });
+
+    expect(response.body).toMatchObject({
+      ratingByPassenger: { stars: 1 },
+      ratingByDriver: null,
+      passengerStatus: 'active',
+      driverStatus: 'suspended',
+    });
+  });
+
+  it.each([
+    { action: 'cancel', status: 'cancelled' },
+    { action: 'finish', status: 'completed' },
+  ] as const)('ends a ride as $status and records the decision', async ({ action, status }) => {
+    const { server, operator, params } = await createReviewedRide('in_progress');
+
+    const response = await callApi(operator, apiRoutes.endRide, {
+      params,
+      body: { action, reason },
+    });
+
+    expect(response.body.ride.status).toBe(status);
+    expect(await queryRows(server, 'SELECT * FROM operator_decisions')).toMatchObject([
+      { operator_id: operator.id, ride_id: params.rideId, reason },
+    ]);
+  });
+
+  it('refuses to end a ride that has ended', async () => {
+    const { operator, params } = await createReviewedRide('closed');
+
+    const response = await callApi(operator, apiRoutes.endRide, {
+      params,
+      body: { action: 'cancel', reason },
+    });
+
+    expect(response.body.error.code).toBe('RIDE_NOT_ACTIVE');
+  });
+});

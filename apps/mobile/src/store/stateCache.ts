@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
 import type { AppState } from './appStore';
+import { createStoredValue } from './storedValue';
 
 const cachedStateSchema = userStateSchema
   .pick({

@@ -4,6 +4,7 @@ import { CONNECTIVES } from '../geocoding/addressVocabulary';
 
 const WORD = /\p{L}+/gu;
 const ROMAN_NUMERAL = /^x{0,3}(ix|iv|v?i{0,3})$/;
+const ROAD_CODE = /^[a-z]{2}[- ]?\d/;
 const ACRONYMS = new Set(['apae', 'caps', 'cmei', 'cras', 'emef', 'emei', 'inss', 'ubs', 'upa']);
 // A word of fewer letters, such as "se" and "sé", is too ambiguous to take an accent.
 const MIN_ACCENTED_WORD_LENGTH = 3;
@@ -14,7 +15,8 @@ const COMMON_WORDS = `
   cemitério chácara clínica colégio colônia comércio conceição condomínio consultório escritório
   estação estádio fábrica farmácia fátima fórum getúlio ginásio goiás indústria irmã irmãos joão
   josé júlio lotérica mário mecânica móveis núcleo paraná paróquia polícia praça rodoviária
-  rodoviário salão são saúde sebastião sítio união vitória`;
+  rodoviário salão são saúde sebastião sítio suíça união vitória depósito educação esperança
+  evangélica independência maranhão piauí paraíso pará ceará república serviço serviços veículos`;
 
 function countAccents(text: string): number {
   return text.normalize('NFD').length - text.length;
@@ -23,7 +25,7 @@ function countAccents(text: string): number {
 /** Maps each key to its most frequent spelling. Mappers omit accents more often than add them. */
 function indexSpellings(spellings: string[], getKey: (spelling: string) => string) {
   const counts = countBy(spellings, (spelling) => spelling);
-  const getRank = (spelling: string) => (counts[spelling] ?? 0) * (1 + 3 * countAccents(spelling));
+  const getRank = (spelling: string) => (counts[spelling] ?? 0) * (1 + countAccents(spelling));
   return new Map(
     Object.entries(groupBy(spellings, getKey)).map(([key, group]) => [key, maxBy(group, getRank)]),
   );
@@ -46,7 +48,8 @@ export function createNameSpeller(osmNames: string[]): (name: string) => string 
   const spellWord = (word: string, offset: number, name: string) => {
     const isInnerWord = offset > 0 && offset + word.length < name.length;
     if (isInnerWord && (CONNECTIVES.has(word) || word === 'e')) return word;
-    if (ROMAN_NUMERAL.test(word) || ACRONYMS.has(word)) return word.toUpperCase();
+    const isCode = ROAD_CODE.test(name.slice(offset));
+    if (isCode || ROMAN_NUMERAL.test(word) || ACRONYMS.has(word)) return word.toUpperCase();
     const spelling =
       accentedWords.get(word) ?? word.replace(/cao$/, 'ção').replace(/coes$/, 'ções');
     return spelling.charAt(0).toUpperCase() + spelling.slice(1);

@@ -12,12 +12,21 @@ import type { StreetPoint } from './streetEntries';
 const MAX_STREET_DISTANCE_M = 150;
 const MAX_DUPLICATE_DISTANCE_M = 200;
 const ESTABLISHMENT_IMPORTANCE = 0.15;
+const WELL_KNOWN_NAME_IMPORTANCE = 0.75;
 
 // Census takers describe a building whose name they cannot tell: vacant, closed or a crop.
 const UNNAMED_ESTABLISHMENT =
   /\b(vag[oa]|vazi[oa]|fechad[oa]|desativad[oa]|desocupad[oa]|abandonad[oa])s?\b|\bsem (nome|denominacao|identificacao)|^(cultivo|criacao|plantacao|plantio)\b/;
 
+// The CNEFE has no category for these, and OpenStreetMap's tags sometimes miss it.
+const WELL_KNOWN_NAME =
+  /^(aeroporto|faculdade|forum|hospital|prefeitura|rodoviaria|shopping|universidade|upa)\b|terminal rodoviario/;
+
 type PointOfInterest = Omit<AddressEntry, 'kind'>;
+
+function getNameImportance(name: string): number {
+  return WELL_KNOWN_NAME.test(normalizeText(name)) ? WELL_KNOWN_NAME_IMPORTANCE : 0;
+}
 
 function listOsmPointsOfInterest(
   { namedFeatures }: AddressSources,
@@ -69,6 +78,7 @@ export function createPointOfInterestEntries(
     .map((entry) => ({
       ...entry,
       kind: 'pointOfInterest',
+      importance: Math.max(entry.importance, getNameImportance(entry.label)),
       points: [{ lat: entry.lat, lng: entry.lng, houseNumber: null }],
     }));
 }

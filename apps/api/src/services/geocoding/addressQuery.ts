@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit';
 import { isNumeral, normalizeText, parseTerms, type Term } from './addressTerms';
 import { GENERIC_WORDS } from './addressVocabulary';
 
 const MAX_TERM_COUNT = 12;
 const MAX_HOUSE_NUMBER_READING_COUNT = 3;
+const MIN_COMPOUND_LENGTH = 7;
 const HOUSE_NUMBER = /^[1-9]\d{0,4}$/;
 
 /** Parts of a written address that no entry has. */
@@ -21,6 +23,18 @@ export interface QueryReading {
   houseLetter?: string;
 }
 
+type IsKnownWord = (word: string) => boolean;
+
+/** Splits an unknown word that is two known ones, such as "beiramar". */
+function splitCompound(term: Term, isKnownWord: IsKnownWord): Term[] {
+  const { text } = term;
+  if (isKnownWord(text) || isNumeral(text) || text.length < MIN_COMPOUND_LENGTH) return [term];
+  const words = range(2, text.length - 2)
+    .map((index) => [text.slice(0, index), text.slice(index)])
+    .find((parts) => parts.every(isKnownWord));
+  return words ? parseTerms(words.join(' ')) : [term];
+}
+
 function readHouseNumberAt(terms: Term[], index: number): QueryReading | undefined {
   const [term, nextTerm] = terms.slice(index);
   const followsName = terms.slice(0, index).some(({ canonical }) => !GENERIC_WORDS.has(canonical));
@@ -36,14 +50,16 @@ function readHouseNumberAt(terms: Term[], index: number): QueryReading | undefin
 }
 
 /** Returns the readings of `text`. The first has every term and no house number. */
-export function parseAddressQuery(text: string): QueryReading[] {
+export function parseAddressQuery(text: string, isKnownWord: IsKnownWord): QueryReading[] {
   const cleanText = IGNORED_PARTS.reduce(
     (rest, part) => rest.replace(part, ' '),
     normalizeText(text),
   )
     .replace(/\b(\d{1,2})\.(\d{3})\b/g, '$1$2')
     .replace(/\bn\W+s(ra)?\b/g, 'nossa senhora');
-  const terms = parseTerms(cleanText).slice(0, MAX_TERM_COUNT);
+  const terms = parseTerms(cleanText)
+    .flatMap((term) => splitCompound(term, isKnownWord))
+    .slice(0, MAX_TERM_COUNT);
   const houseNumberReadings = terms.flatMap(
     (_term, index) => readHouseNumberAt(terms, index) ?? [],
   );

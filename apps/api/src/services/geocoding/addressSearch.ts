@@ -39,7 +39,8 @@ export function createAddressSearch(database: Database): SearchAddresses {
     const importId = await findAddressImportId(database, cityId);
     if (importId === undefined) return [];
     const index = await getIndex(cityId, importId);
-    const matches = matchEntries(index, parseAddressQuery(text)).slice(0, MAX_MATCH_COUNT);
+    const readings = parseAddressQuery(text, (word) => index.termsByText.has(word));
+    const matches = matchEntries(index, readings).slice(0, MAX_MATCH_COUNT);
     const requests = matches.flatMap(({ entryIndex, reading: { houseNumber } }) =>
       houseNumber ? { entryIndex, houseNumber } : [],
     );

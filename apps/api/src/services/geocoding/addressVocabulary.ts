@@ -15,13 +15,14 @@ export const GENERIC_WORDS = new Set(
   'rua avenida travessa alameda rodovia estrada viela beco acesso bairro setor'.split(' '),
 );
 
-/** Maps an abbreviation to its word. Both genders of a title map to one word. */
+/** Maps an abbreviation, or another form of a word such as its feminine, to the word. */
 export const ABBREVIATIONS = createWordMap({
   alameda: 'al',
   almirante: 'alm',
   avenida: 'av ave avn avda',
   brigadeiro: 'brig',
   capitao: 'cap',
+  centro: 'central',
   comendador: 'comend',
   condominio: 'cond',
   conjunto: 'cj conj',
@@ -50,6 +51,7 @@ export const ABBREVIATIONS = createWordMap({
   professor: 'prof profa professora',
   residencial: 'res',
   rodovia: 'rod',
+  rodoviaria: 'rodoviario',
   rua: 'r',
   santa: 'sta',
   santo: 'sto',

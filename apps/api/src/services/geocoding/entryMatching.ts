@@ -12,7 +12,13 @@ const MIN_QUERY_COVERAGE = 0.55;
 const FIELD_WEIGHTS = { keywords: 0.95, detail: 0.85, city: 0.8 };
 
 /** A score is the share of the query that an entry covers, from 0 to 1, plus these parts. */
-const SCORE_WEIGHTS = { nameCoverage: 0.2, termOrder: 0.05, importance: 0.2, alias: -0.1 };
+const SCORE_WEIGHTS = {
+  nameCoverage: 0.2,
+  nameStart: 0.05,
+  termOrder: 0.05,
+  importance: 0.2,
+  alias: -0.1,
+};
 
 export interface EntryMatch extends Pick<IndexedEntry, 'entry' | 'entryIndex'> {
   reading: QueryReading;
@@ -35,7 +41,7 @@ function getBestSimilarity(similarities: TypedTerm['similarities'], terms: Index
 
 function createTypedTerm(index: SearchIndex, typed: Term): TypedTerm {
   const similarities = new Map<IndexedTerm, number>();
-  for (const term of index.terms) {
+  for (const term of index.termsByText.values()) {
     const similarity = getTermSimilarity(typed, term);
     if (similarity > 0) similarities.set(term, similarity);
   }
@@ -71,7 +77,7 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
     const nameTerm = findNameTerm(typed, name, usedIndexes);
     const similarity = Math.max(nameTerm.similarity, getSimilarityOutsideName(typed, candidate));
     matchedQueryWeight += typed.weight * similarity;
-    if (similarity > 0 && similarity === nameTerm.similarity) {
+    if (nameTerm.similarity > 0) {
       usedIndexes.push(nameTerm.index);
       matchedNameWeight += nameTerm.weight * similarity;
     }
@@ -79,12 +85,14 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
 
   const queryCoverage = matchedQueryWeight / sumBy(typedTerms, (typed) => typed.weight);
   if (queryCoverage < MIN_QUERY_COVERAGE) return 0;
+  const startIndex = name.findIndex((term) => !GENERIC_WORDS.has(term.canonical));
   const isInOrder = usedIndexes.every(
     (nameIndex, index) => nameIndex > (usedIndexes[index - 1] ?? -1),
   );
   return (
     queryCoverage +
     (SCORE_WEIGHTS.nameCoverage * matchedNameWeight) / sumBy(name, getTermWeight) +
+    SCORE_WEIGHTS.nameStart * Number(usedIndexes.includes(startIndex)) +
     SCORE_WEIGHTS.termOrder * Number(isInOrder) +
     SCORE_WEIGHTS.alias * Number(name !== candidate.names[0])
   );

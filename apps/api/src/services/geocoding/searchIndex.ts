@@ -1,5 +1,6 @@
 import type { AddressEntry } from '../../database/repositories/addresses';
 import { parseTerms, type Term } from './addressTerms';
+import { GENERIC_WORDS } from './addressVocabulary';
 
 /** A distinct term of the city, with the entries that have it in a name or a keyword. */
 export interface IndexedTerm extends Term {
@@ -16,7 +17,7 @@ export interface IndexedEntry {
 }
 
 export interface SearchIndex {
-  terms: IndexedTerm[];
+  termsByText: Map<string, IndexedTerm>;
   /** The city's name and state, which people add to any address. */
   cityTerms: IndexedTerm[];
 }
@@ -33,9 +34,9 @@ export function createSearchIndex(entries: AddressEntry[], cityName: string): Se
   for (const [entryIndex, entry] of entries.entries()) {
     const names = [entry.label, ...entry.aliases].map(indexText).filter((name) => name.length > 0);
     const keywords = indexText(entry.keywords);
-    const indexedEntry = { entry, entryIndex, names, keywords, detail: indexText(entry.detail) };
+    const detail = indexText(entry.detail).filter((term) => !GENERIC_WORDS.has(term.canonical));
+    const indexedEntry = { entry, entryIndex, names, keywords, detail };
     for (const term of new Set(keywords.concat(...names))) term.entries.push(indexedEntry);
   }
-  const cityTerms = indexText(cityName);
-  return { terms: [...termsByText.values()], cityTerms };
+  return { termsByText, cityTerms: indexText(cityName) };
 }

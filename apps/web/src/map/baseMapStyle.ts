@@ -1,4 +1,4 @@
-import { BASE_MAP_TILES, type BaseMapLayerKinds } from '@pertinho/shared';
+import { BASE_MAP_TILES, MAP_COLORS, type BaseMapLayerKinds } from '@pertinho/shared';
 import type {
   ExpressionSpecification,
   LayerSpecification,
@@ -9,13 +9,8 @@ import type {
 const SOURCE_ID = 'base-map';
 
 const COLORS = {
-  land: '#ECE9E1',
-  park: '#CFE6CC',
-  water: '#BCD8EA',
-  street: '#FFFFFF',
-  avenue: '#FFF4D9',
+  ...MAP_COLORS,
   avenueCasing: '#E9DEC2',
-  label: '#716D64',
   landmarkLabel: '#4F6B5A',
   waterLabel: '#3F6785',
 };
@@ -89,18 +84,18 @@ function createLabelLayers(): LayerSpecification[] {
     }),
     createLabelLayer('street', selectFeatures('roads', 'street', 'collector'), {
       minZoom: 14,
-      color: COLORS.label,
+      color: COLORS.streetName,
       ...alongLine,
     }),
     createLabelLayer('avenue', selectFeatures('roads', 'avenue'), {
       minZoom: 12.5,
-      color: COLORS.label,
+      color: COLORS.streetName,
       ...alongLine,
     }),
     {
       ...createLabelLayer('neighbourhood', selectFeatures('labels', 'neighbourhood'), {
         minZoom: 11,
-        color: COLORS.label,
+        color: COLORS.streetName,
         'text-size': 10,
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.12,

@@ -1,0 +1,3 @@
+import { buildWebPages } from './buildWebPages';
+
+await buildWebPages();

@@ -1,7 +1,7 @@
 import type { ValhallaConfig } from '@valhallajs/valhallajs';
 // The service sections of `valhalla_build_config`, with memory reservations sized for one city.
 // The package's own getConfig() needs Python and fails on an argument that it passes.
-import serviceConfig from './serviceConfig.json';
+import serviceConfig from './serviceConfig.json' with { type: 'json' };
 
 export function createValhallaConfig(routingDirectory: string): ValhallaConfig {
   return {

@@ -1,5 +1,5 @@
 import type { UserState } from '@pertinho/shared';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { createAppClient } from '../src/services/appClient';
 import { createFakeDeviceServices, type FakeDeviceServices } from './fakeDeviceServices';
@@ -44,6 +44,8 @@ export async function renderApp({
     return api.stopServer();
   });
 
+  // Responses arrive over real sockets at any moment, so no act() scope could contain them.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App services={services} client={client} />);
   const expectedState = isSignedIn ? { isSynced: true } : { sessionStatus: 'signedOut' };
   await waitFor(() => expect(client.store.getState()).toMatchObject(expectedState));
@@ -56,7 +58,7 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await userEvent.press(control);
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -65,7 +67,7 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await userEvent.paste(field, text);
 }
 
 export async function openDrawerRow(name: string): Promise<void> {

@@ -10,6 +10,13 @@ jest.mock('react-native-safe-area-context', () => ({
   },
 }));
 
+// The sheet's own scroll view warns that it has no native node.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  __esModule: true,
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => i18n.changeLanguage('en'));

@@ -1,5 +1,6 @@
 import type { Language, Role, User, UserStatus } from '@pertinho/shared';
 import { getOnlyRow, type Database } from '../pool';
+import { CITY_COLUMNS } from './cities';
 import { buildPhotoUrl } from './photoUrl';
 
 /** The columns of `users` that the account rules read. */
@@ -25,10 +26,8 @@ export async function listUsers(database: Database, userIds: string[]): Promise<
   const { rows } = await database.query<UserRow>(
     `SELECT ${RECORD_COLUMNS}, rating_avg AS "ratingAvg", rating_count AS "ratingCount",
        to_epoch_ms(created_at) AS "createdAtMs",
-       (SELECT json_build_object('id', id, 'name', name, 'state', state, 'radiusKm', radius_km,
-          'center', json_build_object('lat', center_lat, 'lng', center_lng),
-          'timeZone', time_zone, 'active', active)
-        FROM cities WHERE cities.id = users.city_id) AS city
+       (SELECT to_json(city)
+        FROM (SELECT ${CITY_COLUMNS} FROM cities WHERE id = users.city_id) AS city) AS city
      FROM users WHERE id = ANY ($1::uuid[]) AND name IS NOT NULL
      ORDER BY array_position($1, id)`,
     [userIds],

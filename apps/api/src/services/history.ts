@@ -1,13 +1,11 @@
-import {
-  PAGE_SIZE,
-  idSchema,
-  type Address,
-  type HistoryItem,
-  type Page,
-  type PeriodTotal,
-  type RideDetails,
-  type RouteResponse,
-  type apiRoutes,
+import type {
+  Address,
+  HistoryItem,
+  Page,
+  PeriodTotal,
+  RideDetails,
+  RouteResponse,
+  apiRoutes,
 } from '@pertinho/shared';
 import type { AppContext } from '../context';
 import { getOnlyRow } from '../database/pool';
@@ -19,30 +17,25 @@ import {
 } from '../database/repositories/history';
 import { findRating, listRatings } from '../database/repositories/ratings';
 import { getPathPolyline } from '../database/repositories/rides';
-import { ValidationError } from '../errors/appErrors';
 import type { PartyCaller } from './auth/authorization';
+import { loadPage } from './pagination';
 import { getVisibleRide } from './rides/rideAccess';
 
 const RECENT_DESTINATION_COUNT = 6;
 const TOTALS_DAY_COUNT = 31;
 const TOTALS_MONTH_COUNT = 12;
 
-/** `cursor` is the id of the previous page's last ride. */
 export async function listHistory(
   { pool }: AppContext,
   caller: PartyCaller,
   cursor: string | undefined,
 ): Promise<Page<HistoryItem>> {
-  if (!idSchema.optional().safeParse(cursor).success) {
-    throw new ValidationError([{ path: ['cursor'], message: 'INVALID' }]);
-  }
-  const rides = await listEndedRides(pool, caller, { afterRideId: cursor, limit: PAGE_SIZE + 1 });
-  const pageRides = rides.slice(0, PAGE_SIZE);
-  const rideIds = pageRides.map((ride) => ride.id);
+  const page = await loadPage(cursor, (range) => listEndedRides(pool, caller, range));
+  const rideIds = page.items.map((ride) => ride.id);
   const ratingsByRideId = await listRatings(pool, rideIds, caller.userId);
   return {
-    items: pageRides.map((ride) => ({ ride, ownRating: ratingsByRideId.get(ride.id) ?? null })),
-    nextCursor: rides.length > PAGE_SIZE ? (rideIds.at(-1) ?? null) : null,
+    ...page,
+    items: page.items.map((ride) => ({ ride, ownRating: ratingsByRideId.get(ride.id) ?? null })),
   };
 }
 

@@ -7,11 +7,11 @@ const PERIOD_FORMATS = { day: 'YYYY-MM-DD', month: 'YYYY-MM' };
 // Bounds the work for a passenger with years of rides to the same two addresses.
 const RECENT_RIDE_COUNT = 50;
 
-/** Returns the party's ended rides that follow `afterRideId`, newest first. */
+/** Returns the party's ended rides that follow `afterId`, newest first. */
 export function listEndedRides(
   database: Database,
   party: { userId: string; role: PartyRole },
-  page: { afterRideId: string | undefined; limit: number },
+  range: { afterId?: string; limit: number },
 ): Promise<Ride[]> {
   return selectRides(
     database,
@@ -19,7 +19,7 @@ export function listEndedRides(
        AND ($2::uuid IS NULL
          OR (requested_at, id) < (SELECT requested_at, id FROM rides WHERE id = $2))
      ORDER BY requested_at DESC, id DESC LIMIT $3`,
-    [party.userId, page.afterRideId, page.limit],
+    [party.userId, range.afterId, range.limit],
   );
 }
 

@@ -21,6 +21,12 @@ export function findPickupReachedAtMs({ pickup }: Ride, trace: LocationSample[])
   return filterTrace(trace).find((sample) => getDistanceM(sample, pickup) <= PICKUP_RADIUS_M)?.ts;
 }
 
+/** A ride that the passenger cut short covers the share of the route that its duration suggests. */
+function getQuotedDistanceM(ride: Ride, actualDurationS: number, endedBy: Role): number {
+  if (endedBy !== 'passenger' || actualDurationS >= ride.durationS) return ride.distanceM;
+  return Math.round((ride.distanceM * actualDurationS) / ride.durationS);
+}
+
 /** Returns the change that completes `ride` at `endedAtMs`, with the fare of its recorded trace. */
 export async function buildCompletion(
   context: AppContext,
@@ -43,8 +49,9 @@ export async function buildCompletion(
     // A passenger who ends the ride has not reached the destination.
     end: destination && endedBy !== 'passenger' ? { ...destination, ts: endedAtMs } : undefined,
   });
-  const actualDistanceM = actualDistance?.distanceM ?? ride.distanceM;
   const actualDurationS = Math.round((endedAtMs - billedFromMs) / 1000);
+  const actualDistanceM =
+    actualDistance?.distanceM ?? getQuotedDistanceM(ride, actualDurationS, endedBy);
 
   // The meter exceeds the estimate only if the ride's start, path and end are all known.
   const canExceedEstimate =

@@ -75,6 +75,16 @@ describe("passenger's cancellation", () => {
     expect(response.body.ride).toMatchObject({ status: 'completed', finalFareCents: 660 });
   });
 
+  it('bills the elapsed share of the quoted distance when the ride has no trace', async () => {
+    const server = await startTestServer();
+    const { passenger, ride } = await createRide(server, 'in_progress');
+    await server.advanceTime((ride.durationS * 1000) / 4);
+
+    const response = await sendCommand(server, passenger, ride, { type: 'cancel' });
+
+    expect(response.body.ride.actualDistanceM).toBe(ride.distanceM / 4);
+  });
+
   it.each([
     { delayMs: 60_000, alertCount: 0 },
     { delayMs: 60_001, alertCount: 1 },

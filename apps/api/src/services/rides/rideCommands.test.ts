@@ -5,9 +5,7 @@ import { buildCommand, fetchRide, recordDrive, sendCommand } from '../../../test
 import { createRide } from '../../../test/rideFactories';
 import { startTestServer, type TestServer } from '../../../test/testServer';
 import { createDriver } from '../../../test/userFactories';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, MINUTE_MS } from '../durations';
 
 async function createFinishedRide(server: TestServer) {
   const { driver, ride } = await createRide(server, 'in_progress');

@@ -54,6 +54,8 @@ export async function createRealtimeServer({
   return {
     publisher: {
       emitToRide: (rideId, name, payload) => io.to(getRideRoom(rideId)).emit(name, payload),
+      emitToRideExceptUser: (rideId, userId, name, payload) =>
+        io.to(getRideRoom(rideId)).except(getUserRoom(userId)).emit(name, payload),
       emitToRideAndUsers: (rideId, userIds, name, payload) =>
         io.to([getRideRoom(rideId), ...userIds.map(getUserRoom)]).emit(name, payload),
       emitToUser: (userId, name, payload) => io.to(getUserRoom(userId)).emit(name, payload),

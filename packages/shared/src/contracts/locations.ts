@@ -2,12 +2,17 @@ import { z } from 'zod';
 import { PARTY_ROLES, idSchema } from './common';
 import { offerSchema } from './offers';
 import { defineRoute } from './route';
+import { trackingUpdateSchema } from './tracking';
 
 export const SAMPLE_INTERVAL_MS = 5_000;
 export const MAX_SAMPLE_BATCH_SIZE = 200;
 
 /** Sent after the samples are committed. The phone then deletes them from its queue. */
-export const sampleAcknowledgementSchema = z.object({ serverTimeMs: z.int() });
+export const sampleAcknowledgementSchema = z.object({
+  serverTimeMs: z.int(),
+  /** The latest update of the driver's ride. Sending it here saves a packet for each sample. */
+  tracking: trackingUpdateSchema.optional(),
+});
 
 export const locationRoutes = {
   /** Takes a backlog, and live samples while the socket is down. */

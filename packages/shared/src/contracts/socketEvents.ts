@@ -84,6 +84,7 @@ export interface ServerEventPayloads {
   // 5 s omits the ride id.
   'ride:status': RideSnapshot;
   'ride:route': { rideId: string; route: TrackingRoute };
+  /** The driver gets it only after a new route, and otherwise in each sample's acknowledgement. */
   'driver:location': TrackingUpdate;
   'chat:message': Message;
 

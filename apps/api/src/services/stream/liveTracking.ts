@@ -5,6 +5,7 @@ import {
   type LocationSample,
   type Ride,
   type RideSnapshot,
+  type TrackingUpdate,
 } from '@pertinho/shared';
 import { storeSamples, type UserSample } from '../../database/repositories/locations';
 import { getRide } from '../../database/repositories/rideViews';
@@ -19,17 +20,20 @@ import {
 } from './trackedRide';
 import { TrackerCache } from './trackerCache';
 
-/** A slower route does not hold back a status change. It follows in a `ride:route` event. */
+/** A slower route does not hold back a command's response. `ride:route` still delivers it. */
 const FIRST_ROUTE_TIMEOUT_MS = 1_500;
 
 export interface LiveTracking {
-  /** Emits the newest of a driver's valid `samples`, then stores all. Resolves after the commit. */
-  addSamples(caller: PartyCaller, samples: LocationSample[]): Promise<void>;
+  /**
+   * Emits the newest of a driver's valid `samples`, then stores them all. Resolves after the commit,
+   * with the latest update of the driver's ride.
+   */
+  addSamples(caller: PartyCaller, samples: LocationSample[]): Promise<TrackingUpdate | undefined>;
   /** Adds the current route and the last tracking update to `ride`. */
   getSnapshot(ride: Ride): Promise<RideSnapshot>;
   /**
    * Call after each committed change of a ride. Updates the ride's room and tracking state on every
-   * process, emits `ride:status` and returns its snapshot.
+   * process, emits `ride:status` and then any new route, and returns the snapshot with that route.
    */
   publishRideChange(rideId: string): Promise<RideSnapshot>;
   /** Writes the pending batch and stops the timers. */
@@ -60,27 +64,40 @@ async function buildSnapshot(
   return { ride, ...(await readStoredProgress(context, ride.id, ride.driver.id, leg)) };
 }
 
-async function startTracking(cache: TrackerCache, driverId: string): Promise<TrackedRide | null> {
-  const trackedRide = await cache.loadRide(driverId);
-  if (!trackedRide) return null;
+async function publishRideChange(
+  context: StreamContext,
+  cache: TrackerCache,
+  rideId: string,
+): Promise<RideSnapshot> {
+  const { pool, realtime } = context;
+  const ride = await getRide(pool, rideId);
+  const partyIds = ride.driver ? [ride.passenger.id, ride.driver.id] : [ride.passenger.id];
+  await Promise.all(partyIds.map((userId) => realtime.revalidateSockets(userId)));
+
+  // The status precedes a new leg's route, because a client discards the route of another leg.
+  const trackedRide = ride.driver && (await cache.loadRide(ride.driver.id));
+  const snapshot = await buildSnapshot(context, ride, trackedRide);
+  realtime.emitToRideAndUsers(rideId, partyIds, 'ride:status', snapshot);
+  if (!trackedRide || snapshot.route) return snapshot;
+
   const timeout = delay(FIRST_ROUTE_TIMEOUT_MS, undefined, { ref: false });
   await Promise.race([trackedRide.waitForRoute(), timeout]);
-  // A concurrent change may have replaced the tracker meanwhile.
-  return cache.findRide(driverId);
+  return buildSnapshot(context, ride, trackedRide);
 }
 
 export function createLiveTracking(context: StreamContext): LiveTracking {
-  const { pool, clock, realtime } = context;
+  const { clock, realtime } = context;
   const writer = createSampleWriter((samples) => storeBatch(context, samples));
   const cache = new TrackerCache(context);
   realtime.addUserChangeListener((userId) => cache.invalidateDriver(userId));
 
   return {
     async addSamples({ userId, role }, samples) {
-      if (samples.length === 0) return;
+      if (samples.length === 0) return undefined;
       const newestSample = samples.reduce((newest, next) => (next.ts > newest.ts ? next : newest));
-      if (role === 'driver') await cache.addSample(userId, newestSample);
+      const update = role === 'driver' ? await cache.addSample(userId, newestSample) : undefined;
       await writer.writeSamples(samples.map((sample) => ({ userId, sample })));
+      return update;
     },
 
     async getSnapshot(ride) {
@@ -90,16 +107,7 @@ export function createLiveTracking(context: StreamContext): LiveTracking {
       return buildSnapshot(context, ride, ageMs < SAMPLE_INTERVAL_MS ? trackedRide : null);
     },
 
-    async publishRideChange(rideId) {
-      const ride = await getRide(pool, rideId);
-      const partyIds = ride.driver ? [ride.passenger.id, ride.driver.id] : [ride.passenger.id];
-      await Promise.all(partyIds.map((userId) => realtime.revalidateSockets(userId)));
-
-      const trackedRide = ride.driver && (await startTracking(cache, ride.driver.id));
-      const snapshot = await buildSnapshot(context, ride, trackedRide);
-      realtime.emitToRideAndUsers(rideId, partyIds, 'ride:status', snapshot);
-      return snapshot;
-    },
+    publishRideChange: (rideId) => publishRideChange(context, cache, rideId),
 
     async stop() {
       cache.stop();

@@ -20,8 +20,8 @@ export async function ingestSample(
   caller: PartyCaller,
   sample: LocationSample,
 ) {
-  await tracking.addSamples(caller, [validateSample(sample, clock.getNowMs())]);
-  return { serverTimeMs: clock.getNowMs() };
+  const update = await tracking.addSamples(caller, [validateSample(sample, clock.getNowMs())]);
+  return { serverTimeMs: clock.getNowMs(), tracking: update };
 }
 
 function partitionSamples(inputs: unknown[], nowMs: number) {
@@ -55,7 +55,7 @@ export async function ingestUpload(
 ): Promise<UploadResult> {
   const { pool, clock, tracking, realtime } = context;
   const { samples, rejections } = partitionSamples(inputs, clock.getNowMs());
-  await tracking.addSamples(caller, samples);
+  const update = await tracking.addSamples(caller, samples);
   // The next upload may reach a process whose tracker has not seen these samples.
   if (caller.role === 'driver') realtime.notifyOtherProcesses(caller.userId);
 
@@ -63,5 +63,5 @@ export async function ingestUpload(
     findPendingOffer(pool, caller.userId, clock.getNowMs()),
     findRideVersion(context, caller.userId),
   ]);
-  return { serverTimeMs: clock.getNowMs(), rejections, offer, ride };
+  return { serverTimeMs: clock.getNowMs(), tracking: update, rejections, offer, ride };
 }

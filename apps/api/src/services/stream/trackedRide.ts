@@ -88,11 +88,15 @@ export async function loadTrackedRide(
     planRoute: (origin, end) => routePlanner.planRoute(cityId, origin, end),
     onRoute(route) {
       realtime.emitToRide(rideId, 'ride:route', { rideId, route });
+      // No acknowledgement carries this update to the driver, because no sample caused it.
+      const update = tracker.getUpdate();
+      if (update) realtime.emitToUser(driverId, 'driver:location', update);
       routeSave = storeRoute().catch((error: unknown) =>
         logger.warn({ err: error, rideId }, 'Saving the route failed'),
       );
     },
-    onUpdate: (update) => realtime.emitToRide(rideId, 'driver:location', update),
+    onUpdate: (update) =>
+      realtime.emitToRideExceptUser(rideId, driverId, 'driver:location', update),
     onRoutingError: (error) => logger.warn({ err: error, rideId }, 'Routing failed'),
   });
   tracker.startLeg(leg, { lat: target.lat, lng: target.lng });

@@ -1,4 +1,4 @@
-import { STALE_AGE_MS, type LocationSample } from '@pertinho/shared';
+import { STALE_AGE_MS, type LocationSample, type TrackingUpdate } from '@pertinho/shared';
 import { loadTrackedRide, type StreamContext, type TrackedRide } from './trackedRide';
 
 /** After this long the driver's samples have stopped, or are going to another process. */
@@ -29,12 +29,14 @@ export class TrackerCache {
     return this.entriesByDriverId.get(driverId)?.trackedRide ?? null;
   }
 
-  async addSample(driverId: string, sample: LocationSample): Promise<void> {
+  /** Returns the latest update of the driver's ride, if there is one. */
+  async addSample(driverId: string, sample: LocationSample): Promise<TrackingUpdate | undefined> {
     const entry = this.getOrCreateEntry(driverId);
     const trackedRide = await this.loadEntry(driverId, entry);
     entry.usedAtMs = this.context.clock.getNowMs();
     if (sample.ts > (entry.lastSample?.ts ?? 0)) entry.lastSample = sample;
     trackedRide?.tracker.addSample(sample);
+    return trackedRide?.tracker.getUpdate() ?? undefined;
   }
 
   /** Discards the tracker of `driverId`, or of every driver for null. */

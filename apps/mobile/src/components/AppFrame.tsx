@@ -6,7 +6,6 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { selectConnectivity } from '../store/statusSelectors';
 import { colors } from '../themes';
 import { ConnectionBanner } from './ConnectionBanner';
-import { OverlayHost } from './Overlay';
 import { ToastHost } from './toasts';
 
 /**
@@ -33,7 +32,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
       {hasBanner && <ConnectionBanner connectivity={connectivity} />}
       <SafeAreaInsetsContext value={insets}>
         <View style={styles.content}>
-          <OverlayHost>{children}</OverlayHost>
+          {children}
           <ToastHost />
         </View>
       </SafeAreaInsetsContext>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { colors, radii, shadows, spacing } from '../themes';
@@ -50,7 +51,7 @@ export function ConfirmDialog({
   return (
     <ScreenOverlay label={title} onDismiss={closeUnlessRunning}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View style={styles.dialog}>
+        <Animated.View entering={FadeIn.duration(180)} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'success'} size={52} />}
             <AppText variant="heading">{title}</AppText>
@@ -69,7 +70,7 @@ export function ConfirmDialog({
             isDisabled={isRunning}
             onPress={onClose}
           />
-        </View>
+        </Animated.View>
       </View>
     </ScreenOverlay>
   );

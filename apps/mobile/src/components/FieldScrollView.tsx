@@ -51,6 +51,11 @@ export function FieldScrollView({
     centerField(fieldRef.current);
   }
 
+  function handleContentLayout(event: LayoutChangeEvent) {
+    onContentLayout?.(event);
+    centerField(fieldRef.current);
+  }
+
   return (
     <ScrollComponent
       ref={scrollRef}
@@ -59,7 +64,12 @@ export function FieldScrollView({
       refreshControl={refreshControl}
       onLayout={handleLayout}
     >
-      <View ref={contentRef} collapsable={false} style={contentStyle} onLayout={onContentLayout}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={contentStyle}
+        onLayout={handleContentLayout}
+      >
         <FocusedFieldContext value={centerField}>{children}</FocusedFieldContext>
       </View>
     </ScrollComponent>

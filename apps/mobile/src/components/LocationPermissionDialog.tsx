@@ -1,3 +1,4 @@
+import type { PartyRole } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useAppClient } from '../hooks/AppClientContext';
@@ -6,7 +7,9 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { Notice } from './Notice';
 
 interface LocationPermissionDialogProps {
-  purpose: 'city' | 'passenger' | 'driver';
+  purpose: PartyRole;
+  /** A use that comes first. The system asks only once, so the role's uses still follow it. */
+  introduction?: string;
   /** Called when the user accepts the system prompt. */
   onGranted?: () => unknown;
   onClose: () => void;
@@ -15,6 +18,7 @@ interface LocationPermissionDialogProps {
 /** Explains how the location is used before the system asks, as Google Play requires. */
 export function LocationPermissionDialog({
   purpose,
+  introduction,
   onGranted,
   onClose,
 }: LocationPermissionDialogProps) {
@@ -22,6 +26,7 @@ export function LocationPermissionDialog({
   const { location } = useDeviceServices();
   const { requestLocationPermission } = useAppClient();
   const canAskAgain = useAppState((state) => state.locationPermission?.canAskAgain ?? true);
+  const disclosure = t(`common.locationPermission.${purpose}`);
 
   async function requestPermission() {
     if (!canAskAgain) return location.openSettings('permission');
@@ -33,7 +38,7 @@ export function LocationPermissionDialog({
     <ConfirmDialog
       icon="map-marker-radius-outline"
       title={t('common.locationPermission.title')}
-      message={t(`common.locationPermission.${purpose}`)}
+      message={introduction ? `${introduction}\n\n${disclosure}` : disclosure}
       confirmLabel={t(canAskAgain ? 'common.continue' : 'common.openSettings')}
       cancelLabel={t('common.notNow')}
       onConfirm={requestPermission}

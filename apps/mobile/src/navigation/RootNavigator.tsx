@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { AppFrame } from '../components/AppFrame';
+import { OverlayHost } from '../components/Overlay';
 import { useAppState } from '../hooks/useAppState';
 import { useRefusalToast } from '../hooks/useRefusalToast';
 import { UserContext } from '../hooks/UserContext';
@@ -51,10 +52,13 @@ export function RootNavigator() {
     <UserContext value={user}>
       <NavigationContainer theme={NAVIGATION_THEME}>
         <AppFrame>
-          <DrawerProvider key={navigatorName}>
-            <Navigator />
-            {role && <NotificationTapHandler role={role} />}
-          </DrawerProvider>
+          {/* The key removes the open overlays in the same render as their user. */}
+          <OverlayHost key={navigatorName}>
+            <DrawerProvider>
+              <Navigator />
+              {role && <NotificationTapHandler role={role} />}
+            </DrawerProvider>
+          </OverlayHost>
         </AppFrame>
       </NavigationContainer>
     </UserContext>

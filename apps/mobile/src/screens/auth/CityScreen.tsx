@@ -26,7 +26,7 @@ export function CityScreen({ route }: ScreenProps<'City'>) {
       }
     >
       <AuthHeading title={t('auth.city.title')} subtitle={t('auth.city.subtitle')} />
-      <CityPicker selection={selection} />
+      <CityPicker selection={selection} userRole={route.params.role} />
     </Screen>
   );
 }

@@ -68,5 +68,7 @@ const styles = StyleSheet.create({
     opacity: 0.02,
     fontSize: 1,
     color: colors.transparent,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });

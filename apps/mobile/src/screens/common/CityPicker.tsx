@@ -1,4 +1,4 @@
-import type { City } from '@pertinho/shared';
+import type { City, PartyRole } from '@pertinho/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -10,7 +10,12 @@ import { RadioTiles, type RadioOption } from '../../components/RadioTiles';
 import { formatCity } from '../../formatting/names';
 import type { useCitySelection } from './useCitySelection';
 
-export function CityPicker({ selection }: { selection: ReturnType<typeof useCitySelection> }) {
+interface CityPickerProps {
+  selection: ReturnType<typeof useCitySelection>;
+  userRole: PartyRole;
+}
+
+export function CityPicker({ selection, userRole }: CityPickerProps) {
   const { t } = useTranslation();
   const [isAskingPermission, setIsAskingPermission] = useState(false);
   const { query } = selection;
@@ -62,7 +67,11 @@ export function CityPicker({ selection }: { selection: ReturnType<typeof useCity
             onChange={selection.selectCity}
           />
           {isAskingPermission && (
-            <LocationPermissionDialog purpose="city" onClose={() => setIsAskingPermission(false)} />
+            <LocationPermissionDialog
+              purpose={userRole}
+              introduction={t('account.city.locationUse')}
+              onClose={() => setIsAskingPermission(false)}
+            />
           )}
         </>
       )}

@@ -1,3 +1,4 @@
+import type { PartyRole } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ModalSheet } from '../../components/ModalSheet';
@@ -7,7 +8,7 @@ import { useUser } from '../../hooks/UserContext';
 import { CityPicker } from './CityPicker';
 import { useCitySelection } from './useCitySelection';
 
-export function CitySheet({ onClose }: { onClose: () => void }) {
+export function CitySheet({ userRole, onClose }: { userRole: PartyRole; onClose: () => void }) {
   const { t } = useTranslation();
   const { city } = useUser();
   const { updateProfile } = useAppClient();
@@ -31,7 +32,7 @@ export function CitySheet({ onClose }: { onClose: () => void }) {
         />
       }
     >
-      <CityPicker selection={selection} />
+      <CityPicker selection={selection} userRole={userRole} />
     </ModalSheet>
   );
 }

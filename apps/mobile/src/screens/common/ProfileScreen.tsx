@@ -93,7 +93,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         />
       )}
       {editedField === 'name' && <NameSheet onClose={closeEditor} />}
-      {editedField === 'city' && <CitySheet onClose={closeEditor} />}
+      {editedField === 'city' && user.role !== 'operator' && (
+        <CitySheet userRole={user.role} onClose={closeEditor} />
+      )}
       {editedField === 'photo' && (
         <PhotoSourceSheet
           title={t('account.profile.photoTitle')}

@@ -25,6 +25,7 @@ export const account: Translations['account'] = {
     change: 'Change city',
     saved: 'City updated.',
     useLocation: 'Use my location',
+    locationUse: 'It lets us suggest your city.',
     current: 'You are here',
     unservedTitle: 'Not served here yet',
     unservedMessage: 'Choose the city where you will use Pertinho.',

@@ -25,7 +25,7 @@ export const auth: Translations['auth'] = {
     title: 'Create your account',
     question: 'How will you use Pertinho?',
     passenger: 'I want to request rides',
-    driver: 'I want to drive my car or motorcycle',
+    driver: 'I want to give rides',
     nameHint: {
       passenger: 'This is what your driver will call you.',
       driver: "Use the name on your driver's licence.",

@@ -76,7 +76,6 @@ export const common: Translations['common'] = {
   },
   locationPermission: {
     title: 'Use your location',
-    city: 'Your location lets us suggest the city you are in. It stays on your phone.',
     passenger:
       'We use your location to set the pickup and show cars nearby. During a ride it stays on, even with the screen off, and is sent only if you share the ride or raise an emergency.',
     driver:

@@ -23,7 +23,7 @@ export const auth = {
     title: 'Vamos criar sua conta',
     question: 'Como você vai usar o Pertinho?',
     passenger: 'Quero pedir corridas',
-    driver: 'Quero dirigir com meu carro ou moto',
+    driver: 'Quero dirigir carro ou moto',
     nameHint: {
       passenger: 'É assim que o motorista vai chamar você.',
       driver: 'Use o nome que está na sua CNH.',

@@ -74,7 +74,6 @@ export const common = {
   },
   locationPermission: {
     title: 'Usar sua localização',
-    city: 'Com a sua localização, sugerimos a cidade em que você está. Ela não sai do seu celular.',
     passenger:
       'Usamos sua localização para marcar o embarque e mostrar os carros por perto. Durante a corrida ela continua ativa, mesmo com a tela desligada, e só é enviada se você compartilhar a corrida ou acionar a emergência.',
     driver:

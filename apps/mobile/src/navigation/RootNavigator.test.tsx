@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { createOperator, createPassenger, createRideSnapshot } from '../../test/fixtures';
+import { pressButton, renderApp } from '../../test/renderApp';
+
+const suspendedUser = createPassenger({ status: 'suspended', suspensionReason: 'Unpaid rides' });
+
+it('shows the suspension as soon as the server reports it', async () => {
+  const { api } = await renderApp();
+  api.state.user = suspendedUser;
+
+  api.emitEvent('account:changed', null);
+
+  expect(await screen.findByRole('heading', { name: /suspended/ })).toBeOnTheScreen();
+});
+
+it("keeps a suspended user's screens during a ride in progress", async () => {
+  const snapshot = createRideSnapshot({ status: 'in_progress' });
+
+  await renderApp({ state: { user: suspendedUser, snapshot } });
+
+  expect(await screen.findByRole('button', { name: 'Menu' })).toBeOnTheScreen();
+});
+
+it('explains a session that the server ended', async () => {
+  const { api } = await renderApp();
+  await pressButton('Menu');
+  api.setError('getUserState', { code: 'UNAUTHENTICATED', message: 'Sign in.' });
+  api.setError('refreshTokens', { code: 'REFRESH_TOKEN_INVALID', message: 'Sign in.' });
+
+  api.emitEvent('account:changed', null);
+
+  expect(await screen.findByRole('alert', { name: /session has ended/ })).toBeOnTheScreen();
+});
+
+it.each([
+  { user: createPassenger(), ownRow: 'Trusted contacts', otherRow: 'Driver queue' },
+  { user: createOperator(), ownRow: 'Driver queue', otherRow: 'Trusted contacts' },
+])('lists only the rows of the $user.role in the drawer', async ({ user, ownRow, otherRow }) => {
+  await renderApp({ state: { user } });
+
+  await pressButton('Menu');
+
+  expect(await screen.findByRole('button', { name: ownRow })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: otherRow })).not.toBeOnTheScreen();
+});

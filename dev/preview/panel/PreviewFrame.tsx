@@ -2,6 +2,7 @@ import './panel.css';
 import { useState } from 'react';
 import type { PreviewControls } from '../previewControls';
 import { DeviceLogSection } from './DeviceLogSection';
+import { DevServerSections } from './DevServerSections';
 import { PhoneSettingsSection } from './PhoneSettingsSection';
 
 /** The app in a phone-sized iframe, so that it measures a phone's window, beside the dev panel. */
@@ -19,6 +20,7 @@ export function PreviewFrame() {
       <aside className="preview-panel">
         <h1>Pertinho preview</h1>
         <p>Each tab is one phone. Open this address in a new tab for a second user.</p>
+        <DevServerSections />
         {controls && (
           <>
             <PhoneSettingsSection controls={controls} />

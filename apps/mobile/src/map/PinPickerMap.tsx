@@ -19,7 +19,7 @@ interface PinPickerMapProps {
   initialPosition: Position;
   /** Where the recentre button goes. With null, it returns to `initialPosition`. */
   ownPosition: Position | null;
-  /** The pin stays at the centre of the map, so a sheet that resizes does not move it. */
+  /** The height that the sheet covers. */
   bottomInset: number;
   /** Called when the map comes to rest with another position under the pin. */
   onPositionChange: (position: Position) => void;
@@ -59,11 +59,14 @@ export function PinPickerMap({
   const scene: MapScene = {
     camera: { mode: 'overview', maxZoom: MAP_ZOOM.street, defaultCenter: cameraCenter },
   };
+  // The map ends behind the sheet's corners. A resized map keeps its centre, so a sheet that
+  // changes height leaves the same position under the pin.
+  const overlap = Math.min(bottomInset, radii.sheet);
   return (
-    <>
+    <View style={[StyleSheet.absoluteFill, { bottom: bottomInset - overlap }]}>
       <SceneMap
         scene={scene}
-        insets={{ top: bottomInset, bottom: bottomInset }}
+        insets={{ top: overlap, bottom: overlap }}
         onCameraChange={handleCameraChange}
         onRecenter={() => setCameraCenter(ownPosition ?? initialPosition)}
       />
@@ -74,7 +77,7 @@ export function PinPickerMap({
           <View style={styles.pinStem} />
         </View>
       </View>
-    </>
+    </View>
   );
 }
 

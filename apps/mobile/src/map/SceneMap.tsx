@@ -5,7 +5,7 @@ import {
   type MapRenderer,
   type MapScene,
 } from '@pertinho/shared';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '../components/IconButton';
@@ -40,7 +40,13 @@ export function SceneMap({
   const [initialCamera] = useState(() => getOverviewCamera(scene, { ...size, insets }));
   const [renderer, setRenderer] = useState<MapRenderer | null>(null);
   const [isFollowing, setIsFollowing] = useState(true);
+  const [recenterCount, setRecenterCount] = useState(0);
   const controller = useMapController(renderer, scene, { ...size, insets });
+
+  // In an effect, so that the camera frames the scene that `onRecenter` produced.
+  useEffect(() => {
+    if (recenterCount > 0) controller?.recenter();
+  }, [controller, recenterCount]);
 
   const handleCameraChange = useCallback(
     (camera: MapCamera, isGesture: boolean) => {
@@ -59,7 +65,7 @@ export function SceneMap({
 
   function recenterCamera() {
     onRecenter?.();
-    controller?.recenter();
+    setRecenterCount((count) => count + 1);
     setIsFollowing(true);
   }
 

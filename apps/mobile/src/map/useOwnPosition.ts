@@ -1,4 +1,4 @@
-import { getDistanceM, type LocationSample } from '@pertinho/shared';
+import { getDistanceM, hasLowAccuracy, type LocationSample } from '@pertinho/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDeviceServices } from '../device/DeviceServicesContext';
@@ -18,7 +18,11 @@ export function useOwnPosition({
     if (!isFocused) return;
     let reportedSample: LocationSample | null = null;
     return location.watchPosition((sample) => {
-      if (reportedSample && getDistanceM(reportedSample, sample) < minDistanceM) return;
+      const isUnchanged =
+        reportedSample &&
+        getDistanceM(reportedSample, sample) < minDistanceM &&
+        hasLowAccuracy(reportedSample) === hasLowAccuracy(sample);
+      if (isUnchanged) return;
       reportedSample = sample;
       setPosition(sample);
     });

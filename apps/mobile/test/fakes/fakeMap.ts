@@ -1,9 +1,9 @@
-import type { MapCamera, MapLabel, MapRenderer, MapSourceId } from '@pertinho/shared';
+import type { MapCamera, MapLabel, MapRenderer, MapSourceId, Position } from '@pertinho/shared';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useEffect, useImperativeHandle } from 'react';
 import type { MapViewProps } from '../../src/device/types';
 
-/** Records what the app draws. `props.onCameraChange` simulates a gesture. */
+/** Records what the app draws. */
 export class FakeMap implements MapRenderer {
   readonly MapView = createFakeMapView(this);
   readonly features: Partial<Record<MapSourceId, Feature[]>> = {};
@@ -24,6 +24,18 @@ export class FakeMap implements MapRenderer {
 
   moveCamera(camera: MapCamera): void {
     this.cameraMoves.push(camera);
+  }
+
+  /** Simulates a gesture that ends with `center` in the centre of the map. */
+  panTo(center: Position): void {
+    this.props?.onCameraChange({ center, zoom: this.props.initialCamera.zoom }, true);
+  }
+
+  getMarkerPosition(): Position {
+    const marker = this.features.vehicle?.find(({ properties }) => properties?.kind === 'vehicle');
+    const [lng, lat] = marker?.geometry.type === 'Point' ? marker.geometry.coordinates : [];
+    if (lng === undefined || lat === undefined) throw new Error('The vehicle source has no marker');
+    return { lat, lng };
   }
 
   setProps(props: MapViewProps): void {

@@ -47,7 +47,7 @@ export function planCameraMove(
     scene.camera.mode === 'follow' && animation?.getPosition(nowMs + follow.durationMs);
   const camera = followedPosition
     ? fitCamera({ positions: [followedPosition], maxZoom: scene.camera.maxZoom }, viewport)
-    : getOverviewCamera(scene, viewport, animation?.getFramedPositions(nowMs));
+    : getOverviewCamera(scene, viewport, animation?.getCameraTarget(nowMs));
   const mode = followedPosition ? 'follow' : 'overview';
   if (currentCamera && isWithinTolerance(currentCamera, camera, mode)) return null;
   return { camera, transition: followedPosition ? follow : ease };

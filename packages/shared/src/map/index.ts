@@ -6,7 +6,6 @@ export * from './mapRenderer';
 export {
   getOverviewCamera,
   isPositionUnknown,
-  type MapPin,
   type MapScene,
   type TrackedVehicle,
 } from './mapScene';

@@ -28,8 +28,9 @@ const WORLD_SIZE_AT_ZOOM_0 = 512;
 const EARTH_CIRCUMFERENCE_M = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Half of a vehicle sprite, and clearance from the edge. */
-const POSITION_MARGIN = 44;
-const LABEL_MARGIN = 10;
+const POSITION_MARGIN = 52;
+/** An age label hangs below the vehicle, where it must also clear the recentre button. */
+const LABEL_MARGINS = { pin: { x: 10, y: 10 }, age: { x: 70, y: 28 } };
 const MEAN_CHARACTER_WIDTH = 7;
 
 /** Web Mercator pixels at zoom 0. */
@@ -81,8 +82,8 @@ function getExtents({ positions, labels = [] }: CameraTarget): { x: Extent[]; y:
   for (const { position, text, variant } of labels) {
     const point = projectPosition(position);
     const textWidth = text.length * MEAN_CHARACTER_WIDTH + 2 * MAP_LABEL_BOX.paddingX;
-    const halfWidth = Math.min(textWidth, MAP_LABEL_BOX.maxWidth) / 2 + LABEL_MARGIN;
-    const height = MAP_LABEL_STYLES[variant].gap + MAP_LABEL_BOX.height + LABEL_MARGIN;
+    const halfWidth = Math.min(textWidth, MAP_LABEL_BOX.maxWidth) / 2 + LABEL_MARGINS[variant].x;
+    const height = MAP_LABEL_STYLES[variant].gap + MAP_LABEL_BOX.height + LABEL_MARGINS[variant].y;
     const isAbove = variant === 'pin';
     x.push({ coordinate: point.x, before: halfWidth, after: halfWidth });
     y.push({ coordinate: point.y, before: isAbove ? height : 0, after: isAbove ? 0 : height });

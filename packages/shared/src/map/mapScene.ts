@@ -12,7 +12,7 @@ import {
 } from './mapFeatures';
 import type { MapCamera, MapLabel } from './mapRenderer';
 
-export interface MapPin {
+interface MapPin {
   variant: DotVariant;
   position: Position;
   label?: string;
@@ -66,14 +66,15 @@ export function getPinLabels({ pins = [] }: MapScene): MapLabel[] {
   );
 }
 
-/** `vehiclePositions` is the tracked vehicle and the line ahead of it. */
+/** `vehicleTarget` is the tracked vehicle, its label and the line ahead of it. */
 export function getOverviewCamera(
   scene: MapScene,
   viewport: MapViewport,
-  vehiclePositions: Position[] = [],
+  vehicleTarget: { positions: Position[]; labels: MapLabel[] } = { positions: [], labels: [] },
 ): MapCamera {
   const { pins = [], path = [], camera } = scene;
-  const positions = [...pins.map((pin) => pin.position), ...path, ...vehiclePositions];
+  const positions = [...pins.map((pin) => pin.position), ...path, ...vehicleTarget.positions];
   if (positions.length === 0) positions.push(camera.defaultCenter);
-  return fitCamera({ positions, labels: getPinLabels(scene), maxZoom: camera.maxZoom }, viewport);
+  const labels = [...getPinLabels(scene), ...vehicleTarget.labels];
+  return fitCamera({ positions, labels, maxZoom: camera.maxZoom }, viewport);
 }

@@ -73,16 +73,17 @@ export class VehicleAnimation {
     return this.marker && estimateMarkerPosition(this.marker, nowMs);
   }
 
-  /** Returns the marker and the route ahead of it. */
-  getFramedPositions(nowMs: number): Position[] {
+  /** Returns the marker, its label and the route ahead of it. */
+  getCameraTarget(nowMs: number): { positions: Position[]; labels: MapLabel[] } {
     const { progress } = this;
     const position = this.getPosition(nowMs);
     const routePositions = progress ? getRemainingPositions(progress.line, progress.offsetM) : [];
-    return position ? [position, ...routePositions] : routePositions;
+    const positions = position ? [position, ...routePositions] : routePositions;
+    return { positions, labels: this.getLabels(nowMs) };
   }
 
   advanceFrame(nowMs: number): VehicleFrame {
-    const { category, connectionState, ageLabel } = this.vehicle;
+    const { category, connectionState } = this.vehicle;
     const position = this.getPosition(nowMs);
     // Off the route, the line stays as it was until a new route arrives.
     if (
@@ -96,9 +97,6 @@ export class VehicleAnimation {
     const variant = isPositionUnknown(connectionState) ? 'inactive' : 'active';
     const accuracyM = this.marker?.update.accuracyM ?? 0;
     const hasCircle = variant === 'active' && hasLowAccuracy({ accuracyM });
-    const isAtRest = !this.marker || isMarkerAtRest(this.marker, nowMs);
-    // A label is a native view, which is too slow to move on every frame.
-    const hasLabel = variant === 'inactive' && isAtRest && position && ageLabel;
     return {
       vehicleData: collectFeatures([
         position && hasCircle ? createAccuracyFeature(position, accuracyM) : null,
@@ -106,9 +104,21 @@ export class VehicleAnimation {
         position && createVehicleFeature({ ...position, category }, variant),
       ]),
       routeData: this.getRouteData(variant),
-      labels: hasLabel ? [{ id: 'age', variant: 'age', position, text: ageLabel }] : [],
-      isAtRest,
+      labels: this.getLabels(nowMs),
+      isAtRest: this.isAtRest(nowMs),
     };
+  }
+
+  private isAtRest(nowMs: number): boolean {
+    return !this.marker || isMarkerAtRest(this.marker, nowMs);
+  }
+
+  private getLabels(nowMs: number): MapLabel[] {
+    const { connectionState, ageLabel } = this.vehicle;
+    // A label is a native view, which is too slow to move on every frame.
+    if (!ageLabel || !isPositionUnknown(connectionState) || !this.isAtRest(nowMs)) return [];
+    const position = this.getPosition(nowMs);
+    return position ? [{ id: 'age', variant: 'age', position, text: ageLabel }] : [];
   }
 
   private getLatestUpdate(nowMs: number): TrackingUpdate | null {

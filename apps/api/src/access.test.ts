@@ -1,6 +1,7 @@
 import { clientEvents, type ErrorCode } from '@pertinho/shared';
 import type { Router } from 'express';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { buildWebPages } from '../../web/buildWebPages';
 import { queryRows } from '../test/accountFlows';
 import { startTestServer, type TestServer } from '../test/testServer';
 import {
@@ -160,6 +161,8 @@ function listMountedRoutes(router: Router): string[] {
 }
 
 describe('access control', () => {
+  beforeAll(buildWebPages);
+
   it('has a row for every mounted route and socket event', async () => {
     const { context } = await startTestServer();
 

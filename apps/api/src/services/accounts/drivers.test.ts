@@ -3,15 +3,17 @@ import { describe, expect, it } from 'vitest';
 import {
   VALID_CPF,
   buildApplication,
+  queryRows,
   registerAccount,
   setAvailability,
   submitApplication,
   suspendAccount,
 } from '../../../test/accountFlows';
 import { callApi, connectSocket } from '../../../test/apiClient';
+import { createOfferedRide } from '../../../test/rideActions';
 import { createRide } from '../../../test/rideFactories';
 import { startTestServer, type TestServer } from '../../../test/testServer';
-import { createDriver, createOperator } from '../../../test/userFactories';
+import { createDriver, createOperator, type TestUser } from '../../../test/userFactories';
 import { setUnresponsiveDriverOffline } from '../../database/repositories/availableDrivers';
 
 const OTHER_PHONE = '+5562999990001';
@@ -186,5 +188,23 @@ describe('availability', () => {
     const response = await setAvailability(driver, true);
 
     expect(response.body.offlineReason).toBeNull();
+  });
+});
+
+describe("a driver's pending offer", () => {
+  it.each<[string, (driver: TestUser, operator: TestUser) => Promise<unknown>]>([
+    ['going offline', (driver) => setAvailability(driver, false)],
+    ['signing out', (driver) => callApi(driver, apiRoutes.signOut)],
+    ['deletion', (driver) => callApi(driver, apiRoutes.deleteAccount)],
+    ['suspension', (driver, operator) => suspendAccount(operator, driver.id)],
+  ])('is withdrawn by %s', async (_cause, makeUnavailable) => {
+    const server = await startTestServer();
+    const { driver } = await createOfferedRide(server);
+
+    await makeUnavailable(driver, await createOperator(server));
+
+    expect(await queryRows(server, 'SELECT response FROM ride_offers')).toEqual([
+      { response: 'expired' },
+    ]);
   });
 });

@@ -3,8 +3,17 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { onTestFinished } from 'vitest';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const WEBSOCKET_CLOSE_FRAME = 0x88;
 
 type Direction = 'toServer' | 'toClient';
+
+interface Connection {
+  serverSocket: Socket;
+  isWebSocket: boolean;
+  isAbandoned: boolean;
+  hasLostData: boolean;
+  close(): void;
+}
 
 export interface LoopbackProxy {
   port: number;
@@ -19,13 +28,24 @@ export interface LoopbackProxy {
   dropDirection(direction: Direction): void;
   /** Closes the open connections, and from then on forwards only plain HTTP. */
   blockWebSockets(): void;
+  /**
+   * Discards the traffic of the open WebSockets and forwards that of new ones, as when a phone
+   * changes networks. Resolves when the server has closed them.
+   */
+  abandonWebSockets(): Promise<unknown>;
   /** Ends every fault. A connection that lost data is closed, because its stream has a gap. */
   restore(): void;
 }
 
+function waitForCloseFrame(socket: Socket): Promise<void> {
+  return new Promise((resolve) => {
+    socket.on('data', (chunk: Buffer) => chunk[0] === WEBSOCKET_CLOSE_FRAME && resolve());
+  });
+}
+
 /** Starts a TCP proxy to `targetPort` on this machine. It stops when the current test finishes. */
 export async function startLoopbackProxy(targetPort: number): Promise<LoopbackProxy> {
-  const connections = new Set<{ hasLostData: boolean; close(): void }>();
+  const connections = new Set<Connection>();
   const droppedDirections = new Set<Direction>();
   let isCut = false;
   let isWebSocketBlocked = false;
@@ -35,7 +55,10 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
   function handleConnection(clientSocket: Socket): void {
     if (isCut) return void clientSocket.destroy();
     const serverSocket = connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true });
-    const connection = {
+    const connection: Connection = {
+      serverSocket,
+      isWebSocket: false,
+      isAbandoned: false,
       hasLostData: false,
       close() {
         connections.delete(connection);
@@ -46,10 +69,12 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
     connections.add(connection);
 
     function forwardTraffic(source: Socket, target: Socket, direction: Direction): void {
+      const isDropping = () => connection.isAbandoned || droppedDirections.has(direction);
       source.on('data', (chunk: Buffer) => {
-        if (droppedDirections.has(direction)) {
+        connection.isWebSocket ||= /^upgrade: websocket/im.test(chunk.toString());
+        if (isDropping()) {
           connection.hasLostData = true;
-        } else if (isWebSocketBlocked && /^upgrade: websocket/im.test(chunk.toString())) {
+        } else if (isWebSocketBlocked && connection.isWebSocket) {
           connection.close();
         } else {
           forwardedByteCount += chunk.length;
@@ -60,7 +85,7 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
       source.on('error', () => {});
       source.on('close', () => {
         if (target.destroyed) connection.close();
-        else if (droppedDirections.has(direction)) connection.hasLostData = true;
+        else if (isDropping()) connection.hasLostData = true;
         else target.end();
       });
     }
@@ -89,6 +114,11 @@ export async function startLoopbackProxy(targetPort: number): Promise<LoopbackPr
     blockWebSockets() {
       isWebSocketBlocked = true;
       closeConnections();
+    },
+    abandonWebSockets() {
+      const webSockets = [...connections].filter((connection) => connection.isWebSocket);
+      for (const connection of webSockets) connection.isAbandoned = true;
+      return Promise.all(webSockets.map(({ serverSocket }) => waitForCloseFrame(serverSocket)));
     },
     restore() {
       isCut = false;

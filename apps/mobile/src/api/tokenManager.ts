@@ -43,9 +43,9 @@ export function createTokenManager(options: TokenManagerOptions) {
     throw createClientError('SIGNED_OUT');
   }
 
-  function saveTokens(newTokens: Tokens | null): Promise<void> {
+  async function saveTokens(newTokens: Tokens | null): Promise<void> {
     setTokens(newTokens);
-    return newTokens ? storedTokens.write(newTokens) : storedTokens.remove();
+    await (newTokens ? storedTokens.write(newTokens) : storedTokens.remove());
   }
 
   async function requestTokens(refreshToken: string): Promise<string> {

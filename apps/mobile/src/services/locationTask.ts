@@ -6,6 +6,8 @@ import { refreshDeviceStatus } from './deviceStatus';
 import { createRetryingTask } from './retryingTask';
 
 const WATCHDOG_TIMEOUT_MS = 20_000;
+/** A minute in the foreground, for the driver to see the warning about a gap in the background. */
+const RECOVERY_SAMPLE_COUNT = 12;
 
 /** Runs the system's location task exactly while the state needs it, and restarts a stalled one. */
 export function createLocationTask(context: ClientContext) {
@@ -16,6 +18,7 @@ export function createLocationTask(context: ClientContext) {
   let lastActivityAtMs = 0;
   let wasInBackground = false;
   let hasFailed = false;
+  let foregroundSampleCount = 0;
 
   function setStatus(locationTaskStatus: AppState['locationTaskStatus']): void {
     if (store.getState().locationTaskStatus === locationTaskStatus) return;
@@ -32,6 +35,7 @@ export function createLocationTask(context: ClientContext) {
     if (store.getState().locationTaskStatus === 'stopped') return false;
     if (!hasFailed && clock.getElapsedMs() - lastActivityAtMs < WATCHDOG_TIMEOUT_MS) return false;
     setStatus('stalled');
+    foregroundSampleCount = 0;
     if (wasInBackground) store.setState({ hasStalledInBackground: true });
     return true;
   }
@@ -95,6 +99,11 @@ export function createLocationTask(context: ClientContext) {
       detectStall();
       resetWatchdog();
       setStatus('running');
+      if (!appState.isForeground()) return;
+      foregroundSampleCount += 1;
+      if (foregroundSampleCount === RECOVERY_SAMPLE_COUNT) {
+        store.setState({ hasStalledInBackground: false });
+      }
     },
 
     handleError(): void {

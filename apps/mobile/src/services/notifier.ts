@@ -1,4 +1,9 @@
-import { estimateRemainingS, type NotificationKind, type PushNotification } from '@pertinho/shared';
+import {
+  estimateRemainingS,
+  formatCents,
+  type NotificationKind,
+  type PushNotification,
+} from '@pertinho/shared';
 import type { AppState } from '../store/appStore';
 import { selectReceivedMessages, selectUnreadCount } from '../store/chatSelectors';
 import { selectRide } from '../store/rideSelectors';
@@ -38,7 +43,10 @@ export function createNotifier({ services, store, clock }: ClientContext) {
     if (!offer) return dismissNotification('offer');
     showNotification('offer', {
       title: i18n.t('notifications.offer.title'),
-      body: i18n.t('notifications.offer.body', { pickup: offer.pickup.label }),
+      body: i18n.t('notifications.offer.body', {
+        fare: formatCents(offer.estimatedFareCents),
+        pickup: offer.pickup.label,
+      }),
       haptic: 'warning',
     });
   }
@@ -72,7 +80,7 @@ export function createNotifier({ services, store, clock }: ClientContext) {
     if (selectUnreadCount(state) < selectUnreadCount(previous)) dismissNotification('chat');
     if (state.messages === previous.messages || !state.snapshot) return;
     const newMessage = selectReceivedMessages(state)
-      .filter((message) => !previous.messages.includes(message))
+      .filter((message) => !previous.messages.some(({ id }) => id === message.id))
       .at(-1);
     if (!newMessage || (state.isChatOpen && appState.isForeground())) return;
     const { passenger, driver } = state.snapshot.ride;
@@ -92,9 +100,8 @@ export function createNotifier({ services, store, clock }: ClientContext) {
     },
 
     showPush({ kind, title, body }: PushNotification): void {
-      const isRaisedFromState =
-        kind === 'ride' || kind === 'chat' || (kind === 'offer' && store.getState().offer !== null);
-      if (isRaisedFromState) return;
+      // The event that precedes these on the socket has already raised their notification.
+      if (kind === 'offer' || kind === 'ride' || kind === 'chat') return;
       showNotification(kind, { title, body, haptic: kind === 'emergency' ? 'error' : 'warning' });
     },
   };

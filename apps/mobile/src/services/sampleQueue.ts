@@ -1,5 +1,6 @@
 import { SAMPLE_INTERVAL_MS, locationSampleSchema, type LocationSample } from '@pertinho/shared';
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { KeyValueStorage } from '../device/types';
 import { createStoredValue } from '../store/storedValue';
 import type { TimeCorrection } from './serverClock';
@@ -7,6 +8,7 @@ import type { TimeCorrection } from './serverClock';
 /** Twelve hours of samples, about 1 MB. Past it the oldest chunk is dropped. */
 export const MAX_QUEUED_SAMPLE_COUNT = (12 * 60 * 60_000) / SAMPLE_INTERVAL_MS;
 const CHUNK_SIZE = 60;
+const MAX_CHUNK_COUNT = MAX_QUEUED_SAMPLE_COUNT / CHUNK_SIZE;
 
 const indexSchema = z.object({ ownerId: z.string(), chunkIds: z.array(z.int()) });
 const chunkSchema = z.array(locationSampleSchema);
@@ -21,6 +23,7 @@ export class SampleQueue {
   private readonly storedIndex;
   private ownerId: string | null = null;
   private chunks: Chunk[] = [];
+  private savedChunkIds: number[] = [];
 
   constructor(private readonly storage: KeyValueStorage) {
     this.storedIndex = createStoredValue(storage, 'samples', indexSchema);
@@ -40,6 +43,7 @@ export class SampleQueue {
       await this.storedIndex.remove();
     }
     this.ownerId = ownerId;
+    this.savedChunkIds = this.chunks.map((chunk) => chunk.id);
   }
 
   /** Empties the queue in memory and leaves it in storage. */
@@ -55,13 +59,13 @@ export class SampleQueue {
 
   addSample(sample: LocationSample): Promise<void> {
     const chunks = [...this.chunks];
-    if (this.listSamples().length >= MAX_QUEUED_SAMPLE_COUNT) chunks.shift();
     const lastChunk = chunks.pop() ?? { id: 0, samples: [] };
-    return this.saveChunks(
-      lastChunk.samples.length < CHUNK_SIZE
-        ? [...chunks, { id: lastChunk.id, samples: [...lastChunk.samples, sample] }]
-        : [...chunks, lastChunk, { id: lastChunk.id + 1, samples: [sample] }],
-    );
+    if (lastChunk.samples.length < CHUNK_SIZE) {
+      chunks.push({ id: lastChunk.id, samples: [...lastChunk.samples, sample] });
+    } else {
+      chunks.push(lastChunk, { id: lastChunk.id + 1, samples: [sample] });
+    }
+    return this.saveChunks(chunks.slice(-MAX_CHUNK_COUNT));
   }
 
   /** `samples` are elements of `listSamples()`. */
@@ -95,11 +99,16 @@ export class SampleQueue {
     const chunkIds = chunks.map((chunk) => chunk.id);
     const changedChunks = chunks.filter((chunk) => !previousChunks.includes(chunk));
     const removedChunks = previousChunks.filter((chunk) => !chunkIds.includes(chunk.id));
-    const hasIndexChanged = removedChunks.length > 0 || chunks.length > previousChunks.length;
     await Promise.all([
       ...removedChunks.map(({ id }) => this.getStoredChunk(id).remove()),
-      ...(hasIndexChanged ? [this.storedIndex.write({ ownerId, chunkIds })] : []),
+      this.saveIndex(ownerId, chunkIds),
       ...changedChunks.map(({ id, samples }) => this.getStoredChunk(id).write(samples)),
     ]);
+  }
+
+  private async saveIndex(ownerId: string, chunkIds: number[]): Promise<void> {
+    if (shallow(chunkIds, this.savedChunkIds)) return;
+    this.savedChunkIds = chunkIds;
+    if (!(await this.storedIndex.write({ ownerId, chunkIds }))) this.savedChunkIds = [];
   }
 }

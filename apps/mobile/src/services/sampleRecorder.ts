@@ -1,5 +1,5 @@
 import { locationSampleSchema, type LocationSample } from '@pertinho/shared';
-import { selectCanUploadSamples, selectNeedsLocationTask } from '../store/statusSelectors';
+import { selectIsPositionShared, selectNeedsLocationTask } from '../store/statusSelectors';
 import type { ClientContext } from './clientContext';
 
 const MAX_FUTURE_TIME_MS = 10_000;
@@ -52,14 +52,11 @@ export function createSampleRecorder({ store, clock, sampleQueue }: ClientContex
     const lastSample = samples.at(-1);
     if (!lastSample || !selectNeedsLocationTask(state)) return false;
     store.setState({ lastSample: { ...lastSample } });
+    if (!selectIsPositionShared(state)) return true;
 
-    if (state.user?.role === 'driver') {
-      await Promise.all(samples.map((sample) => sampleQueue.addSample(sample)));
-    } else if (selectCanUploadSamples(state)) {
-      // A link shows only where the passenger is now, so a backlog has no use.
-      await sampleQueue.removeSamples(sampleQueue.listSamples());
-      await sampleQueue.addSample(lastSample);
-    }
+    // A link shows only where a passenger is now, so a backlog has no use.
+    if (state.user?.role !== 'driver') await sampleQueue.removeSamples(sampleQueue.listSamples());
+    await Promise.all(samples.map((sample) => sampleQueue.addSample(sample)));
     return true;
   };
 }

@@ -8,7 +8,7 @@ import { isRefusal } from '../api/apiError';
 import type { AppState } from '../store/appStore';
 import { isRideOpen } from '../store/rideSelectors';
 import { applyOffer } from '../store/rideUpdates';
-import { selectCanUploadSamples } from '../store/statusSelectors';
+import { selectIsPositionShared } from '../store/statusSelectors';
 import type { ClientContext } from './clientContext';
 import { createRetryingTask, type RetryingTask } from './retryingTask';
 import { UnacknowledgedEventError } from './socketConnection';
@@ -51,7 +51,8 @@ export function createSampleUploader(
   }
 
   async function uploadNextSamples(newestSample: LocationSample): Promise<void> {
-    const isLive = newestSample.ts > liveSampleTs;
+    // `liveSampleTs` is in the future after the server's clock steps back.
+    const isLive = newestSample.ts > liveSampleTs || liveSampleTs > clock.getNowMs();
     const samples = isLive
       ? [newestSample]
       : sampleQueue.listSamples().slice(0, MAX_SAMPLE_BATCH_SIZE);
@@ -60,13 +61,14 @@ export function createSampleUploader(
     } catch (error) {
       if (!isRefusal(error)) throw error;
     }
-    if (isLive) liveSampleTs = Math.min(newestSample.ts, clock.getNowMs());
+    if (isLive) liveSampleTs = newestSample.ts;
     await sampleQueue.removeSamples(samples);
   }
 
   return createRetryingTask(async () => {
-    if (!store.getState().user) return;
-    if (!selectCanUploadSamples(store.getState())) {
+    const state = store.getState();
+    if (!state.user) return;
+    if (state.user.role !== 'driver' && !selectIsPositionShared(state)) {
       await sampleQueue.removeSamples(sampleQueue.listSamples());
     }
     for (;;) {

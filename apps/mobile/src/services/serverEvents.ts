@@ -42,8 +42,7 @@ export function createServerEventHandlers(
       updateTrackedRide({ tracking });
       // A route that arrives before the status of its leg is discarded, and is not sent again.
       const { snapshot } = store.getState();
-      const isRouteMissing = (snapshot?.tracking?.routeId ?? 0) > (snapshot?.route?.id ?? 0);
-      if (isRouteMissing) void stateSync.run();
+      if (snapshot?.tracking?.routeId && !snapshot.route) void stateSync.run();
     },
     'chat:message': (message) => store.setState((state) => applyMessages(state, [message])),
     'offer:new': (offer) => store.setState((state) => applyOffer(state, offer)),

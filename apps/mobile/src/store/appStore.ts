@@ -78,7 +78,7 @@ export interface AppState extends AccountState {
   isBatteryRestricted: boolean;
   /** `stalled` is a started task that delivers no samples. */
   locationTaskStatus: 'stopped' | 'running' | 'stalled';
-  /** True once the task has stalled in the background, until it is no longer needed. */
+  /** True once the task has stalled in the background, until a minute of use in the foreground. */
   hasStalledInBackground: boolean;
 }
 

@@ -39,12 +39,12 @@ export function applySnapshot(state: AppState, snapshot: RideSnapshot): AppState
 }
 
 export function applyMessages(state: AppState, incomingMessages: Message[]): AppState {
-  const knownIds = new Set(state.messages.map((message) => message.id));
-  const newMessages = incomingMessages.filter(
-    (message) => message.rideId === state.snapshot?.ride.id && !knownIds.has(message.id),
-  );
-  if (newMessages.length === 0) return state;
-  const messages = [...state.messages, ...newMessages];
+  const rideMessages = incomingMessages.filter(({ rideId }) => rideId === state.snapshot?.ride.id);
+  const isKnown = (message: Message) => state.messages.some(({ id }) => id === message.id);
+  if (rideMessages.every(isKnown)) return state;
+  const incomingIds = new Set(rideMessages.map(({ id }) => id));
+  // The sort is stable, so messages with the same time keep the server's order.
+  const messages = [...state.messages.filter(({ id }) => !incomingIds.has(id)), ...rideMessages];
   return { ...state, messages: messages.sort((first, second) => first.sentAtMs - second.sentAtMs) };
 }
 

@@ -23,18 +23,17 @@ export function selectEmergencyStatus(state: AppState): 'none' | 'queued' | 'del
   return state.emergency ? 'delivered' : 'none';
 }
 
-export function selectNeedsLocationTask(state: AppState): boolean {
-  return (
-    selectAvailability(state) !== 'offline' ||
-    selectHasActiveRide(state) ||
-    selectEmergencyStatus(state) !== 'none'
-  );
+/** A passenger's position leaves the phone only for a share link or an emergency. */
+export function selectIsPositionShared(state: AppState): boolean {
+  if (selectAvailability(state) !== 'offline' || selectEmergencyStatus(state) !== 'none') {
+    return true;
+  }
+  return selectHasActiveRide(state) && (state.user?.role === 'driver' || state.shareUrl !== null);
 }
 
-/** A passenger's position leaves the phone only for a share link or an emergency. */
-export function selectCanUploadSamples(state: AppState): boolean {
-  if (state.user?.role === 'driver' || selectEmergencyStatus(state) !== 'none') return true;
-  return state.shareUrl !== null && selectHasActiveRide(state);
+/** The task also keeps the app running in the background, for notifications and the outbox. */
+export function selectNeedsLocationTask(state: AppState): boolean {
+  return selectIsPositionShared(state) || selectHasActiveRide(state) || state.outbox.length > 0;
 }
 
 export type DeliveryStatus =
@@ -50,7 +49,7 @@ export type DeliveryStatus =
 /** Returns whether the user's position reaches the server and, if not, the cause. */
 export function selectDeliveryStatus(state: AppState): DeliveryStatus {
   const permission = state.locationPermission;
-  if (!selectNeedsLocationTask(state)) return 'inactive';
+  if (!selectIsPositionShared(state)) return 'inactive';
   if (permission && permission.status !== 'granted') return 'permissionDenied';
   if (permission?.isApproximate) return 'permissionApproximate';
   if (!state.isGpsEnabled) return 'gpsOff';

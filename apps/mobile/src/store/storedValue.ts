@@ -2,8 +2,8 @@ import type { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
 
 /**
- * A JSON value under `key`. A failed write is ignored: the value stays in memory, so a phone with
- * a full disk still sends it, and the next write replaces the whole value.
+ * A JSON value under `key`. A failed write does not reject: the value stays in memory, so a phone
+ * with a full disk still sends it, and the next write replaces the whole value.
  */
 export function createStoredValue<Value>(
   storage: KeyValueStorage,
@@ -21,7 +21,12 @@ export function createStoredValue<Value>(
         return null;
       }
     },
-    write: (value: Value) => storage.setItem(storageKey, JSON.stringify(value)).catch(() => {}),
+    /** Resolves to whether the write succeeded. */
+    write: (value: Value) =>
+      storage.setItem(storageKey, JSON.stringify(value)).then(
+        () => true,
+        () => false,
+      ),
     remove: () => storage.removeItem(storageKey).catch(() => {}),
   };
 }

@@ -13,7 +13,7 @@ export const notifications: Translations['notifications'] = {
   },
   endedEarly: { title: 'Ride ended', body: 'Tap to see the amount to collect.' },
   noDriver: { title: 'No drivers available', body: 'Tap to try again.' },
-  offer: { title: 'New ride request', body: 'Pickup at {{pickup}}. Tap to respond.' },
+  offer: { title: 'New ride request', body: '{{fare}} · pickup at {{pickup}}' },
   locationTask: {
     driver: {
       title: 'Pertinho is using your location',

@@ -11,7 +11,7 @@ export const notifications = {
   },
   endedEarly: { title: 'Corrida encerrada', body: 'Toque para ver o valor a receber.' },
   noDriver: { title: 'Nenhum motorista disponível', body: 'Toque para tentar de novo.' },
-  offer: { title: 'Nova corrida', body: 'Embarque em {{pickup}}. Toque para responder.' },
+  offer: { title: 'Novo pedido de corrida', body: '{{fare}} · embarque em {{pickup}}' },
   locationTask: {
     driver: {
       title: 'Pertinho está usando sua localização',

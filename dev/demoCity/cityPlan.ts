@@ -123,6 +123,20 @@ export const PARKS: [name: string, tags: Record<string, string>, box: LatticeBox
   ['Cemitério São Miguel', { landuse: 'cemetery' }, [-84, -20, -77, -12]],
 ];
 
+/** Double blocks, such as a school's grounds, which interrupt the street between them. */
+export const MERGED_BLOCKS: LatticeBox[] = [
+  [10, -30, 20, -25],
+  [-25, 10, -15, 15],
+  [10, 10, 15, 20],
+  [-15, -10, -5, -5],
+  [5, -20, 10, -10],
+  [20, 5, 30, 10],
+  [-62, 2, -54, 10],
+  [-42, -30, -34, -22],
+  [-21, -58, -12, -50],
+  [-21, 44, -12, 52],
+];
+
 export const LANDMARKS: [name: string, tags: Record<string, string>, point: LatticePoint][] = [
   ['Mercado Municipal', { amenity: 'marketplace' }, [29.4, 2.5]],
   ['Rodoviária', { amenity: 'bus_station' }, [-44, 0.7]],

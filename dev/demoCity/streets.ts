@@ -1,5 +1,14 @@
-import { AVENUES, DISTRICTS, PARKS, type District, type LatticePoint } from './cityPlan';
+import {
+  AVENUES,
+  DISTRICTS,
+  MERGED_BLOCKS,
+  PARKS,
+  type District,
+  type LatticePoint,
+} from './cityPlan';
 import { getDepthInBox, getMidpoint, listLinePoints } from './lattice';
+
+const STREETLESS_BOXES = [...MERGED_BLOCKS, ...PARKS.map(([, , box]) => box)];
 
 export interface Street {
   points: LatticePoint[];
@@ -35,15 +44,15 @@ function listDistrictLines({ box, spacing, layout }: District): LatticePoint[][]
   ];
 }
 
-/** Returns the parts of `line` that cross no park and overlap no street, and marks them as used. */
+/** Returns the parts of `line` that cross no block and overlap no street, and marks them as used. */
 function claimFreeParts(line: LatticePoint[], usedSegments: Set<string>): LatticePoint[][] {
   const parts: LatticePoint[][] = [];
   for (const [index, to] of line.entries()) {
     const from = line[index - 1];
     if (!from) continue;
     const midpoint = getMidpoint(from, to);
-    const isInPark = PARKS.some(([, , box]) => getDepthInBox(midpoint, box) > 0);
-    if (isInPark || usedSegments.has(midpoint.join())) continue;
+    const isBlocked = STREETLESS_BOXES.some((box) => getDepthInBox(midpoint, box) > 0);
+    if (isBlocked || usedSegments.has(midpoint.join())) continue;
 
     usedSegments.add(midpoint.join());
     const lastPart = parts.at(-1);

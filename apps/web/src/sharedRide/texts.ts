@@ -18,7 +18,7 @@ const portugueseTexts = {
     },
     ended: {
       title: 'Corrida encerrada',
-      body: 'A corrida terminou ou deixou de ser compartilhada. Este link não mostra mais a posição.',
+      body: 'A corrida terminou ou o link expirou. A posição não aparece mais aqui.',
     },
   },
   connection: {
@@ -68,7 +68,7 @@ const englishTexts: SharedRideTexts = {
     },
     ended: {
       title: 'Ride ended',
-      body: 'The ride is over or is no longer shared. This link shows no position any more.',
+      body: 'The ride is over or the link has expired. The position is no longer shown.',
     },
   },
   connection: {
@@ -82,7 +82,7 @@ const englishTexts: SharedRideTexts = {
   legs: { pickup: 'Pickup', destination: 'Destination' },
   driver: 'Driver',
   searching: 'Looking for a driver',
-  rideEnded: 'The ride has been ended.',
+  rideEnded: 'The ride has ended.',
   noPosition: 'No position yet.',
   waitingAtPickup: 'Waiting at the pickup',
   positionSources: {

@@ -96,6 +96,12 @@
   font-family: inherit;
 }
 
+#map .maplibregl-ctrl-attrib {
+  margin: 0 0 6px 18px;
+  border-radius: 6px;
+  font-size: 0.6875rem;
+}
+
 #map a {
   font-weight: inherit;
 }

@@ -20,7 +20,8 @@ const MAX_DISTANCE_FROM_CENTER_M = 800_000;
 // IBGE publishes six decimals. Four are 11 m, the width of a house.
 const ROUNDED_COORDINATE = /^-?\d+(\.\d{1,4})?$/;
 // What a spreadsheet makes of "7 DE SETEMBRO": 07/set, 7-Sep, 07/09/2024 or 2024-09-07.
-const SPREADSHEET_DATE = /^(\d{1,2}[/-][a-z]{3}\.?([/-]\d{2,4})?|\d{1,4}[/-]\d{1,2}[/-]\d{2,4})$/i;
+const SPREADSHEET_DATE =
+  /^(\d{1,2}[/-](JAN|FE[VB]|MA[RIY]|A[BP]R|JU[NL]|AGO|AUG|SE[TP]|O[UC]T|NOV|DE[ZC])\b|\d+[/-]\d+[/-]\d+$)/;
 const SPREADSHEET_ROW_LIMITS = [65_536, 1_048_576];
 const RESAVE_ADVICE = 'use the file as IBGE publishes it, without saving it from a spreadsheet';
 
@@ -33,7 +34,7 @@ export interface CnefeAddress extends AddressPoint {
 
 function parseCoordinate(getField: GetField, column: 'LATITUDE' | 'LONGITUDE'): number {
   const value = getField(column);
-  if (!/^[-+]?\d{1,2}([.,]\d+)?$/.test(value)) {
+  if (!/^[-+]?\d{1,2}([.,]\d+)?(E[-+]\d\d)?$/.test(value)) {
     throw new Error(`${column} must be decimal degrees, received "${value}"; ${RESAVE_ADVICE}`);
   }
   return Number(value.replace(',', '.'));

@@ -36,8 +36,10 @@ export function parseTerms(text: string): Term[] {
       .match(/[a-z]+|\d+/g) ?? [];
   const terms: Term[] = [];
   for (const word of words) {
-    if (CONNECTIVES.has(word) && terms.length > 0) continue;
-    const term = createTerm(word);
+    if (CONNECTIVES.has(word) && words.length > 1) continue;
+    // Only at the start is "r" short for "rua". Elsewhere a letter is a name, as in "Rua R".
+    const isLetterName = /^[a-z]$/.test(word) && terms.length > 0;
+    const term = isLetterName ? { text: word, canonical: word } : createTerm(word);
     const numberStartIndex = terms.at(-1)?.text === 'e' ? -2 : -1;
     const numberStart = terms.at(numberStartIndex);
     if (numberStart && isNumberContinuation(numberStart, term)) {

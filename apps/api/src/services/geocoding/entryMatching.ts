@@ -7,9 +7,14 @@ import { getTermSimilarity } from './termSimilarity';
 
 const GENERIC_WORD_WEIGHT = 0.25;
 const MIN_QUERY_COVERAGE = 0.55;
+// People skip words of a name, but without its letter or number "Rua 15-A" is another street.
+const CODE = /^(\d+|[a-z])$/;
 
-/** What a typed term counts for when it is found outside the entry's name. */
-const FIELD_WEIGHTS = { keywords: 0.95, detail: 0.85, city: 0.8 };
+/**
+ * What a typed term counts for when it is found outside the entry's name. A category outweighs a
+ * name, so that "rodoviária" finds the bus terminal before the Polícia Rodoviária.
+ */
+const FIELD_WEIGHTS = { keywords: 1.05, detail: 0.85, city: 0.8 };
 
 /** A score is the share of the query that an entry covers, from 0 to 1, plus these parts. */
 const SCORE_WEIGHTS = {
@@ -18,6 +23,7 @@ const SCORE_WEIGHTS = {
   termOrder: 0.05,
   importance: 0.2,
   alias: -0.1,
+  omittedCode: -0.1,
 };
 
 export interface EntryMatch extends Pick<IndexedEntry, 'entry' | 'entryIndex'> {
@@ -86,6 +92,9 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
   const queryCoverage = matchedQueryWeight / sumBy(typedTerms, (typed) => typed.weight);
   if (queryCoverage < MIN_QUERY_COVERAGE) return 0;
   const startIndex = name.findIndex((term) => !GENERIC_WORDS.has(term.canonical));
+  const omitsCode = name.some(
+    (term, index) => CODE.test(term.canonical) && !usedIndexes.includes(index),
+  );
   const isInOrder = usedIndexes.every(
     (nameIndex, index) => nameIndex > (usedIndexes[index - 1] ?? -1),
   );
@@ -94,6 +103,7 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
     (SCORE_WEIGHTS.nameCoverage * matchedNameWeight) / sumBy(name, getTermWeight) +
     SCORE_WEIGHTS.nameStart * Number(usedIndexes.includes(startIndex)) +
     SCORE_WEIGHTS.termOrder * Number(isInOrder) +
+    SCORE_WEIGHTS.omittedCode * Number(omitsCode) +
     SCORE_WEIGHTS.alias * Number(name !== candidate.names[0])
   );
 }

@@ -1,5 +1,5 @@
 import { createAppClient } from '@pertinho/mobile/src/services/appClient';
-import { TOKENS_KEY } from '@pertinho/mobile/src/services/session';
+import { TOKENS_KEY } from '@pertinho/mobile/src/api/tokenManager';
 import { createFakeDeviceServices } from '@pertinho/mobile/test/fakeDeviceServices';
 import type { Tokens } from '@pertinho/shared';
 

@@ -165,6 +165,31 @@ describe('an outage', () => {
   });
 });
 
+describe("a driver's own progress", () => {
+  it('follows each sample', async () => {
+    const { driverPhone } = await createRideOnPhones(await startTestServer(), 'accepted');
+
+    await driverPhone.driveEast(-600, -400);
+
+    expect(selectTracking(driverPhone.getState())?.offsetM).toBeCloseTo(200, -1);
+  });
+
+  it('follows a detour with no socket', async () => {
+    const { driverPhone } = await createRideOnPhones(await startTestServer(), 'accepted');
+    const firstRoute = selectRoute(driverPhone.getState());
+    driverPhone.services.network.setOnline(false);
+
+    for (const northM of [50, 100, 150, 200, 250, 300]) {
+      await driverPhone.runLocationTask(-600, northM);
+    }
+
+    await waitUntil(async () => {
+      await driverPhone.runLocationTask(-600, 300);
+      expect(selectRoute(driverPhone.getState())?.id).toBeGreaterThan(firstRoute!.id);
+    });
+  });
+});
+
 describe("a passenger's position", () => {
   it('stays on the phone during an ordinary ride', async () => {
     const server = await startTestServer();

@@ -1,8 +1,9 @@
 import { SAMPLE_INTERVAL_MS, apiRoutes, type RideStatus } from '@pertinho/shared';
 import { expect, onTestFinished, vi } from 'vitest';
 import { callApi } from '../../apps/api/test/apiClient';
-import { startLoopbackProxy, type LoopbackProxy } from '../../apps/api/test/loopbackProxy';
+import { startLoopbackProxy } from '../../apps/api/test/loopbackProxy';
 import { createRide } from '../../apps/api/test/rideFactories';
+import type { TcpProxy } from '../../apps/api/test/tcpProxy';
 import { getTestPosition } from '../../apps/api/test/testCity';
 import type { TestServer } from '../../apps/api/test/testServer';
 import type { TestUser } from '../../apps/api/test/userFactories';
@@ -24,7 +25,7 @@ export class TestPhone {
 
   constructor(
     private readonly server: TestServer,
-    readonly proxy: LoopbackProxy,
+    readonly proxy: TcpProxy,
   ) {
     const { clock } = this.services;
     const bootTimeMs = server.clock.getNowMs();

@@ -1,5 +1,6 @@
 import { SAMPLE_INTERVAL_MS, type LocationSample, type UserState } from '@pertinho/shared';
 import { waitFor } from '@testing-library/react-native';
+import { TOKENS_KEY } from '../src/api/tokenManager';
 import { createAppClient } from '../src/services/appClient';
 import type { AppClient } from '../src/services/types';
 import { createFakeDeviceServices, type FakeDeviceServices } from './fakeDeviceServices';
@@ -41,7 +42,7 @@ export async function startClient(
   });
   const apiUrl = await api.startServer();
   teardowns.push(() => api.stopServer());
-  await services.secureStorage.setItem('pertinho.tokens', JSON.stringify(createTokens()));
+  await services.secureStorage.setItem(TOKENS_KEY, JSON.stringify(createTokens()));
 
   function launchClient(): AppClient {
     const newClient = createAppClient({ apiUrl, services });

@@ -5,6 +5,7 @@ import { createStoredValue } from '../store/storedValue';
 import { createClientError, hasErrorCode } from './apiError';
 import type { HttpClient } from './httpClient';
 
+export const TOKENS_KEY = 'pertinho.tokens';
 const REFRESH_MARGIN_MS = 60_000;
 
 interface TokenManagerOptions {
@@ -19,7 +20,11 @@ export type TokenManager = ReturnType<typeof createTokenManager>;
 
 export function createTokenManager(options: TokenManagerOptions) {
   const { store, http, secureStorage, getNowMs, onSessionRevoked } = options;
-  const storedTokens = createStoredValue(secureStorage, 'tokens', apiRoutes.refreshTokens.response);
+  const storedTokens = createStoredValue(
+    secureStorage,
+    TOKENS_KEY,
+    apiRoutes.refreshTokens.response,
+  );
   /** Undefined until secure storage has been read. */
   let tokens: Tokens | null | undefined;
   let pendingRefresh: Promise<string> | null = null;

@@ -27,7 +27,7 @@ export class Outbox {
     private readonly store: AppStore,
     storage: KeyValueStorage,
   ) {
-    this.storedOutbox = createStoredValue(storage, 'outbox', outboxSchema);
+    this.storedOutbox = createStoredValue(storage, 'pertinho.outbox', outboxSchema);
   }
 
   /** Loads the entries of `ownerId`, and erases those of any other user. */

@@ -26,7 +26,7 @@ export class SampleQueue {
   private savedChunkIds: number[] = [];
 
   constructor(private readonly storage: KeyValueStorage) {
-    this.storedIndex = createStoredValue(storage, 'samples', indexSchema);
+    this.storedIndex = createStoredValue(storage, 'pertinho.samples', indexSchema);
   }
 
   /** Loads the samples of `ownerId`, and erases those of any other user. */
@@ -88,7 +88,7 @@ export class SampleQueue {
   }
 
   private getStoredChunk(id: number) {
-    return createStoredValue(this.storage, `samples.${id}`, chunkSchema);
+    return createStoredValue(this.storage, `pertinho.samples.${id}`, chunkSchema);
   }
 
   /** Replaces the chunks, and writes only what differs. */

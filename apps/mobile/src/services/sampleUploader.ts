@@ -14,12 +14,20 @@ import { createRetryingTask, type RetryingTask } from './retryingTask';
 import { UnacknowledgedEventError } from './socketConnection';
 import { verifyClock } from './stateSync';
 
-type RideSummary = RouteResponse<typeof apiRoutes.uploadSamples>['ride'];
+type UploadResponse = RouteResponse<typeof apiRoutes.uploadSamples>;
+type SampleAcknowledgement = Pick<UploadResponse, 'serverTimeMs' | 'tracking'>;
 
-function isRideOutdated({ snapshot, messages, user }: AppState, openRide: RideSummary): boolean {
-  if (!openRide) return snapshot !== null && isRideOpen(snapshot.ride, user?.role);
-  if (openRide.id !== snapshot?.ride.id) return true;
-  return openRide.version > snapshot.ride.version || openRide.messageCount > messages.length;
+function isRideOutdated(
+  { snapshot, messages, user }: AppState,
+  { ride, tracking }: UploadResponse,
+) {
+  if (!ride) return snapshot !== null && isRideOpen(snapshot.ride, user?.role);
+  return (
+    ride.id !== snapshot?.ride.id ||
+    ride.version > snapshot.ride.version ||
+    ride.messageCount > messages.length ||
+    (tracking?.routeId ?? 0) > (snapshot.route?.id ?? 0)
+  );
 }
 
 /** Returns the task that empties the sample queue: the newest sample first, then the backlog. */
@@ -30,20 +38,35 @@ export function createSampleUploader(
   const { store, api, socket, clock, sampleQueue } = context;
   let liveSampleTs = 0;
 
+  /** Applies what every acknowledgement carries: the server's time and the driver's own update. */
+  async function sendUpload<Response extends SampleAcknowledgement>(
+    sendRequest: () => Promise<Response>,
+  ): Promise<Response> {
+    // The update is merged as part of this snapshot, in case the leg or the ride changes meanwhile.
+    const { snapshot } = store.getState();
+    const response = await clock.measureOffset(sendRequest);
+    const { tracking } = response;
+    if (snapshot && tracking) {
+      store.setState((state) => applySnapshot(state, { ...snapshot, tracking }));
+    }
+    return response;
+  }
+
   async function postSamples(samples: LocationSample[]): Promise<void> {
     const previousOffer = store.getState().offer;
-    const { offer, ride } = await clock.measureOffset(() =>
-      api.callRoute(apiRoutes.uploadSamples, { body: { samples } }),
-    );
-    store.setState((state) => (state.offer === previousOffer ? applyOffer(state, offer) : state));
-    if (isRideOutdated(store.getState(), ride)) void stateSync.run();
+    const body = { samples };
+    const response = await sendUpload(() => api.callRoute(apiRoutes.uploadSamples, { body }));
+    if (store.getState().offer === previousOffer) {
+      store.setState((state) => applyOffer(state, response.offer));
+    }
+    if (isRideOutdated(store.getState(), response)) void stateSync.run();
   }
 
   async function sendLiveSample(sample: LocationSample): Promise<void> {
     const isDriver = store.getState().user?.role === 'driver';
     const eventName = isDriver ? 'driver:location' : 'passenger:location';
     try {
-      await clock.measureOffset(() => socket.sendEvent(eventName, sample));
+      await sendUpload(() => socket.sendEvent(eventName, sample));
     } catch (error) {
       if (!(error instanceof UnacknowledgedEventError)) throw error;
       await postSamples([sample]);

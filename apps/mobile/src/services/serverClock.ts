@@ -30,7 +30,7 @@ export class ServerClock {
     private readonly onCorrection: (correctTime: TimeCorrection) => void,
   ) {
     const { clock, storage } = services;
-    this.storedWallOffsetMs = createStoredValue(storage, 'clockOffset', z.number());
+    this.storedWallOffsetMs = createStoredValue(storage, 'pertinho.clockOffset', z.number());
     this.wallMinusMonotonicMs = clock.getWallTimeMs() - clock.getMonotonicTimeMs();
     this.serverMinusElapsedMs = this.wallMinusMonotonicMs;
   }

@@ -43,9 +43,13 @@ function flattenSnapshot(state: AppState) {
 
 /** Keeps the account and its ride in storage, so that the app opens on them with no network. */
 export function createStateCache(storage: KeyValueStorage) {
-  const storedState = createStoredValue(storage, 'state', cachedStateSchema);
+  const storedState = createStoredValue(storage, 'pertinho.state', cachedStateSchema);
   // The update changes every 5 s, so it has a key of its own.
-  const storedTracking = createStoredValue(storage, 'tracking', trackingUpdateSchema.nullable());
+  const storedTracking = createStoredValue(
+    storage,
+    'pertinho.tracking',
+    trackingUpdateSchema.nullable(),
+  );
 
   return {
     async readState(): Promise<(Partial<AppState> & Pick<CachedState, 'user'>) | null> {

@@ -10,11 +10,10 @@ export function createStoredValue<Value>(
   key: string,
   schema: z.ZodType<Value>,
 ) {
-  const storageKey = `pertinho.${key}`;
   return {
     /** Returns null for a missing or corrupt value, and rejects if the storage is unreadable. */
     async read(): Promise<Value | null> {
-      const json = await storage.getItem(storageKey);
+      const json = await storage.getItem(key);
       try {
         return json === null ? null : schema.parse(JSON.parse(json));
       } catch {
@@ -23,10 +22,10 @@ export function createStoredValue<Value>(
     },
     /** Resolves to whether the write succeeded. */
     write: (value: Value) =>
-      storage.setItem(storageKey, JSON.stringify(value)).then(
+      storage.setItem(key, JSON.stringify(value)).then(
         () => true,
         () => false,
       ),
-    remove: () => storage.removeItem(storageKey).catch(() => {}),
+    remove: () => storage.removeItem(key).catch(() => {}),
   };
 }

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { createTemporaryDatabase, dropTemporaryDatabases } from '@pertinho/api/test/testDatabases';
+import { buildWebPages } from '@pertinho/web/buildWebPages';
 import express from 'express';
 import { seedCity } from '../../dev/seed/citySeed';
 
@@ -30,6 +31,7 @@ async function servePreviewExport(outputDirectory: string): Promise<string> {
 
 /** PREVIEW_URL selects a running preview, such as that of `npm run dev`, and skips the export. */
 export default async function prepareEnvironment() {
+  await buildWebPages();
   const template = await createTemporaryDatabase('pertinho_e2e');
   const workDirectory = await mkdtemp(join(tmpdir(), 'pertinho-e2e-'));
   const tilesDirectory = join(workDirectory, 'tiles');

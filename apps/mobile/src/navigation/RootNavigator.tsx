@@ -5,6 +5,7 @@ import { useAppState } from '../hooks/useAppState';
 import { useRefusalToast } from '../hooks/useRefusalToast';
 import { UserContext } from '../hooks/UserContext';
 import { StartupScreen } from '../screens/common/StartupScreen';
+import { EmergencyProvider } from '../screens/ride/EmergencyProvider';
 import type { AppState } from '../store/appStore';
 import { selectRide } from '../store/rideSelectors';
 import { colors } from '../themes';
@@ -55,7 +56,9 @@ export function RootNavigator() {
           {/* The key removes the open overlays in the same render as their user. */}
           <OverlayHost key={navigatorName}>
             <DrawerProvider>
-              <Navigator />
+              <EmergencyProvider>
+                <Navigator />
+              </EmergencyProvider>
               {role && <NotificationTapHandler role={role} />}
             </DrawerProvider>
           </OverlayHost>

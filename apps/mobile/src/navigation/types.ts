@@ -1,5 +1,6 @@
 import type { PartyRole } from '@pertinho/shared';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BookingDraft, PinPickerParams } from '../screens/passenger/bookingDraft';
 
 type AuthParamList = {
   Phone: undefined;
@@ -16,9 +17,16 @@ type CommonParamList = {
 /** The screens that both a passenger and a driver have. `Home` also shows the current ride. */
 type PartyParamList = {
   Home: undefined;
-  Chat: undefined;
+  Chat: { rideId: string } | undefined;
   History: undefined;
+  RideDetails: { rideId: string };
   TrustedContacts: undefined;
+};
+
+type PassengerParamList = {
+  AddressSearch: BookingDraft;
+  PinPicker: PinPickerParams;
+  Quote: Required<BookingDraft>;
 };
 
 type OperatorParamList = {
@@ -32,6 +40,7 @@ type OperatorParamList = {
 export type RootStackParamList = AuthParamList &
   CommonParamList &
   PartyParamList &
+  PassengerParamList &
   OperatorParamList;
 
 type ScreenName = keyof RootStackParamList;

@@ -4,3 +4,4 @@ export * from './geometry';
 export * from './interpolation';
 export * from './marker';
 export * from './routeLine';
+export * from './routeProgress';

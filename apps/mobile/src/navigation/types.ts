@@ -29,6 +29,10 @@ type PassengerParamList = {
   Quote: Required<BookingDraft>;
 };
 
+type DriverParamList = {
+  DriverApplication: undefined;
+};
+
 type OperatorParamList = {
   Alerts: undefined;
   ActiveRides: undefined;
@@ -40,6 +44,7 @@ type OperatorParamList = {
 export type RootStackParamList = AuthParamList &
   CommonParamList &
   PartyParamList &
+  DriverParamList &
   PassengerParamList &
   OperatorParamList;
 

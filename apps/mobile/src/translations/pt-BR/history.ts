@@ -1,1 +1,52 @@
-export const history = {};
+export const history = {
+  empty: {
+    title: 'Nenhuma corrida ainda',
+    passenger: 'Suas corridas vão aparecer aqui, com o trajeto e o valor.',
+    driver: 'Fique online para receber sua primeira corrida.',
+    passengerAction: 'Pedir uma corrida',
+    driverAction: 'Voltar ao início',
+  },
+  tabs: { rides: 'Corridas', days: 'Por dia', months: 'Por mês' },
+  totals: {
+    days: 'Últimos 31 dias',
+    months: 'Últimos 12 meses',
+    rideCount_one: '{{count}} corrida',
+    rideCount_other: '{{count}} corridas',
+    explanation: 'Os totais somam os pagamentos que você marcou como recebidos.',
+    emptyTitle: 'Nenhuma corrida concluída no período',
+  },
+  payment: {
+    title: 'Pagamento',
+    confirmed: 'Pago',
+    pending: 'Aguardando confirmação',
+    unconfirmed: 'Pagamento não confirmado',
+    estimatedFare: 'Valor estimado',
+    finalFare: 'Valor final',
+    collectedFare: 'Valor cobrado',
+    collected: 'Cobrado: {{amount}}',
+  },
+  details: {
+    title: 'Detalhes da corrida',
+    chat: 'Ver conversa',
+    chatHint: 'As mensagens desta corrida',
+  },
+  summary: {
+    completed: 'Corrida concluída',
+    payDriver: 'Pague direto ao motorista',
+    estimateHint: 'Valor estimado. O valor final aparece assim que a corrida for enviada.',
+  },
+  rating: {
+    rate: 'Avaliar',
+    title: 'Avaliar corrida',
+    question: 'Como foi com {{name}}?',
+    anonymousQuestion: 'Como foi a corrida?',
+    stars_one: '{{count}} estrela',
+    stars_other: '{{count}} estrelas',
+    comment: 'Comentário (opcional)',
+    submit: 'Enviar avaliação',
+    submitted: 'Avaliação enviada. Obrigado!',
+    own: 'Sua avaliação',
+    offline: 'Sem conexão. Envie quando a internet voltar, ou em até 7 dias em Minhas corridas.',
+    periodEnded: 'O prazo de 7 dias para avaliar terminou.',
+  },
+};

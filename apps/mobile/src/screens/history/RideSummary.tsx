@@ -11,6 +11,7 @@ import { useAppClient } from '../../hooks/AppClientContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useUser } from '../../hooks/UserContext';
 import { getAmountDueCents } from '../../store/rideSelectors';
+import { EmergencyButton } from '../ride/EmergencyButton';
 import { AmountCard } from './AmountCard';
 import { getDifferingCollectedCents, getPaymentState } from './endedRide';
 import { RatingFields, SubmitRatingButton } from './RatingFields';
@@ -71,7 +72,14 @@ export function RideSummary({ ride }: { ride: Ride }) {
 
   return (
     <Screen
-      header={<TopBar variant="gradient" leading="close" onLeadingPress={requestClose} />}
+      header={
+        <TopBar
+          variant="gradient"
+          leading="close"
+          onLeadingPress={requestClose}
+          trailing={<EmergencyButton ride={ride} isCompact />}
+        />
+      }
       footer={footer}
     >
       <FareCard ride={ride} />

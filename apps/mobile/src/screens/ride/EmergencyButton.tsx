@@ -3,12 +3,29 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { radii, shadows } from '../../themes';
 import { OpenEmergencySheetContext } from './EmergencyProvider';
 
-export function EmergencyButton({ ride }: { ride: Ride }) {
+interface EmergencyButtonProps {
+  ride: Ride;
+  /** Shows the icon alone, which fits beside the wordmark. */
+  isCompact?: boolean;
+}
+
+export function EmergencyButton({ ride, isCompact = false }: EmergencyButtonProps) {
   const { t } = useTranslation();
   const openEmergencySheet = use(OpenEmergencySheetContext);
+  if (isCompact) {
+    return (
+      <IconButton
+        label={t('ride.emergency.title')}
+        icon="shield-alert"
+        color="error"
+        onPress={() => openEmergencySheet(ride)}
+      />
+    );
+  }
   return (
     <Button
       label={t('ride.emergency.title')}

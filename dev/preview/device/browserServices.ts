@@ -64,11 +64,7 @@ const externalApps: ExternalApps = {
 };
 
 const network: NetworkMonitor = {
-  getState() {
-    const { isNetworkCut } = settings.getState();
-    const isConnected = navigator.onLine && !isNetworkCut;
-    return { isConnected, isServerReachable: isConnected ? null : false };
-  },
+  getState: () => ({ isConnected: navigator.onLine && !settings.getState().isNetworkCut }),
 
   addListener(listener) {
     const notifyListener = () => listener(network.getState());

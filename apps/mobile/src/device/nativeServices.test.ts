@@ -30,30 +30,20 @@ it('turns Mapbox telemetry off', () => {
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
-it('checks reachability against the API and no third party', () => {
-  expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0]).toMatchObject({
-    reachabilityUrl: 'https://api.example.com/health/live',
-    useNativeReachability: false,
-  });
+it("turns off NetInfo's polling of a third party", () => {
+  const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall ?? [];
+
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
 });
 
 it.each([
-  [
-    { isConnected: null, isInternetReachable: undefined },
-    { isConnected: true, isServerReachable: null },
-  ],
-  [
-    { isConnected: true, isInternetReachable: false },
-    { isConnected: true, isServerReachable: false },
-  ],
-  [
-    { isConnected: false, isInternetReachable: false },
-    { isConnected: false, isServerReachable: false },
-  ],
-])('reads the network state %j as %j', (netInfoState, expectedState) => {
-  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0](netInfoState as NetInfoState);
+  [false, false],
+  [null, true],
+  [true, true],
+])("reads NetInfo's isConnected %s as %s", (isConnected, expectedValue) => {
+  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
 
-  expect(services.network.getState()).toEqual(expectedState);
+  expect(services.network.getState()).toEqual({ isConnected: expectedValue });
 });
 
 it('fault case 7: stores a token where a locked iPhone can read it', async () => {

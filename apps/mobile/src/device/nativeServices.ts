@@ -42,7 +42,7 @@ function keepScreenAwake(): Unsubscribe {
   return () => ignoreRejection(deactivateKeepAwake(tag));
 }
 
-export function createNativeServices({ apiUrl, mapboxAccessToken }: AppConfig): DeviceServices {
+export function createNativeServices({ mapboxAccessToken }: AppConfig): DeviceServices {
   void setAccessToken(mapboxAccessToken);
   // On Android this call creates a map, so it must follow the token.
   setTelemetryEnabled(false);
@@ -55,7 +55,7 @@ export function createNativeServices({ apiUrl, mapboxAccessToken }: AppConfig): 
     notifications,
     externalApps,
     imagePicker,
-    network: createNetworkMonitor(apiUrl),
+    network: createNetworkMonitor(),
     appState,
     clock: { getWallTimeMs: () => Date.now(), getMonotonicTimeMs: () => performance.now() },
     playHaptic,

@@ -118,8 +118,6 @@ export interface ImagePicker {
 export interface NetworkState {
   /** Whether the phone has a Wi-Fi or mobile data connection. True until it is known. */
   isConnected: boolean;
-  /** Whether the API answered the last reachability check, or null while that is unknown. */
-  isServerReachable: boolean | null;
 }
 
 export interface NetworkMonitor {

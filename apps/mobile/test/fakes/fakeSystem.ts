@@ -76,19 +76,15 @@ export class FakeImagePicker implements ImagePicker {
 }
 
 export class FakeNetwork implements NetworkMonitor {
-  private state: NetworkState = { isConnected: true, isServerReachable: true };
+  private state: NetworkState = { isConnected: true };
   private readonly listeners = new ListenerSet<NetworkState>();
 
   getState = () => this.state;
   addListener = this.listeners.add;
 
-  setState(state: NetworkState): void {
-    this.state = state;
-    this.listeners.emit(state);
-  }
-
   setOnline(isOnline: boolean): void {
-    this.setState({ isConnected: isOnline, isServerReachable: isOnline });
+    this.state = { isConnected: isOnline };
+    this.listeners.emit(this.state);
   }
 }
 

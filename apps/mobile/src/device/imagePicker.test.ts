@@ -6,12 +6,12 @@ const mockResize = jest.fn();
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => {
   const image = { saveAsync: async () => ({ uri: 'file:///resized.jpg' }), release: jest.fn() };
-  const manipulate = () => ({
+  const createContext = () => ({
     resize: mockResize,
     renderAsync: async () => image,
     release: jest.fn(),
   });
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: createContext } };
 });
 
 const library = jest.mocked(ExpoImagePicker);

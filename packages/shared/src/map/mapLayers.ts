@@ -44,7 +44,7 @@ export interface MapLayer {
   id: string;
   type: 'line' | 'circle' | 'symbol';
   source: MapSourceId;
-  filter: unknown[];
+  filter: ['==', ['get', string], string | boolean];
   layout: Record<string, unknown>;
   paint: Record<string, unknown>;
 }
@@ -53,7 +53,7 @@ type LayerStyle = Omit<MapLayer, 'id' | 'source'>;
 
 const MAX_ZOOM = 22;
 
-function matchKind(kind: MapFeatureKind): unknown[] {
+function matchKind(kind: MapFeatureKind): MapLayer['filter'] {
   return ['==', ['get', 'kind'], kind];
 }
 

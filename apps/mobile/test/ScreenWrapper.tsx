@@ -9,6 +9,9 @@ import { SCREEN_OPTIONS, Stack } from '../src/navigation/stack';
 import { fontFiles } from '../src/themes/fontFiles';
 import { i18n } from '../src/translations';
 
+// A toast's animation would otherwise end outside act().
+jest.useFakeTimers();
+
 beforeAll(() => loadAsync(fontFiles));
 
 /** The `wrapper` for a shared component that is tested without the client. */

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { showToast } from '../../components/toasts';
 import { TopBar } from '../../components/TopBar';
-import { formatCity } from '../../formatting/names';
+import { formatCity, formatVehicle } from '../../formatting/names';
 import { useAppState } from '../../hooks/useAppState';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { useAppClient } from '../../hooks/AppClientContext';
@@ -22,7 +22,7 @@ import { NameSheet } from './NameSheet';
 import { ProfileHeader } from './ProfileHeader';
 import { useHasOpenRide } from './useHasOpenRide';
 
-type ProfileField = 'name' | 'photo' | 'city';
+type ProfileField = 'name' | 'photo' | 'city' | 'vehicle';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { updateProfile } = useAppClient();
   const hasOpenRide = useHasOpenRide();
   const isOnline = useAppState(selectAvailability) !== 'offline';
-  const isApprovedDriver = useAppState((state) => state.driverProfile?.approval === 'approved');
+  const driverProfile = useAppState((state) => state.driverProfile);
   const [editedField, setEditedField] = useState<ProfileField | null>(null);
   const [unconfirmedField, setUnconfirmedField] = useState<ProfileField | null>(null);
   const upload = usePhotoUpload('face', async (photo) => {
@@ -42,7 +42,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     const isLockable = user.role === 'driver' || field === 'city';
     if (isLockable && hasOpenRide) showToast(t('account.profile.lockedDuringRide'), 'info');
     else if (isOnline) showToast(t('account.profile.lockedWhileOnline'), 'info');
-    else if (isApprovedDriver && field !== 'city') setUnconfirmedField(field);
+    else if (field === 'vehicle') navigation.navigate('DriverApplication');
+    else if (driverProfile?.approval === 'approved' && field !== 'city') setUnconfirmedField(field);
     else setEditedField(field);
   }
 
@@ -76,6 +77,17 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
               title={t('account.city.label')}
               subtitle={formatCity(user.city)}
               onPress={() => editField('city')}
+            />
+          </>
+        )}
+        {driverProfile && (
+          <>
+            <Divider />
+            <ListRow
+              icon="car-outline"
+              title={t('driver.application.editTitle')}
+              subtitle={`${formatVehicle(driverProfile.vehicle)} · ${driverProfile.vehicle.plate}`}
+              onPress={() => editField('vehicle')}
             />
           </>
         )}

@@ -1,3 +1,161 @@
 import type { Translations } from '../pt-BR';
 
-export const driver: Translations['driver'] = {};
+export const driver: Translations['driver'] = {
+  application: {
+    title: 'Driver application',
+    editTitle: 'Vehicle and documents',
+    progress: 'Step {{number}} of {{stepCount}}',
+    submit: 'Send for approval',
+    submitted: 'Application sent for approval.',
+    documents: {
+      title: 'Your documents',
+      description: 'Only the team that approves drivers sees these numbers.',
+    },
+    vehicle: {
+      title: 'Your vehicle',
+      description: 'This is how passengers recognise you on the street.',
+    },
+    photos: {
+      title: 'Your photos',
+      description: 'Find a well-lit spot.',
+    },
+    cpf: 'CPF',
+    licenceNumber: "Driver's licence number",
+    licenceNumberHint: 'The 11 digits in the "Nº registro" field.',
+    category: 'Category',
+    make: 'Make',
+    model: 'Model',
+    colour: 'Colour',
+    year: 'Year',
+    plate: 'Plate',
+    reapproval:
+      'If you change your vehicle or documents, you can go online only after a new approval.',
+  },
+  photo: {
+    face: { title: 'Face photo', hint: 'Facing the camera, with no cap or sunglasses.' },
+    licence: { title: 'Licence photo', hint: 'Unfolded, whole and free of glare.' },
+    vehicle: { title: 'Vehicle photo', hint: 'All of it, with the plate in view.' },
+    add: 'Add a photo',
+    uploaded: 'Uploaded',
+    replace: 'Tap to replace it.',
+    required: 'This photo is missing.',
+  },
+  approval: {
+    pending: {
+      title: 'Pending approval',
+      message: 'We are checking your documents. The result will appear here.',
+      action: 'Review my details',
+    },
+    rejected: {
+      title: 'Application not approved',
+      message: 'Correct what is described below and send it again.',
+      action: 'Correct and resubmit',
+    },
+  },
+  availability: {
+    toggle: 'Online',
+    title: {
+      offline: 'You are offline',
+      connecting: 'Connecting…',
+      online: 'You are online',
+    },
+    description: {
+      offline: 'Go online to get requests',
+      connecting: 'Starting your location',
+      online: 'Waiting for requests',
+      interrupted: 'Your position is not arriving',
+      unapproved: 'Awaiting approval',
+    },
+    offersExpired:
+      'We set you offline because three requests in a row went unanswered. Come back when you are ready.',
+    notificationsDenied: 'Notifications are off, so requests might be missed.',
+    enableNotifications: 'Turn on notifications',
+  },
+  today: {
+    total: 'Total',
+    rides: 'Rides',
+    rating: 'Rating',
+    reload: 'Load the totals again',
+  },
+  delivery: {
+    delivering: 'Sending your position',
+    interrupted: 'Position not sent',
+    noNetworkOnRide: 'Carry on with the ride. We send everything when the connection returns.',
+    noNetwork: {
+      title: 'No connection',
+      message: 'You get requests again when the connection returns.',
+      action: 'Reconnect',
+    },
+    gpsOff: {
+      title: 'GPS is off',
+      message: "Turn on your phone's location to work.",
+      action: 'Turn on GPS',
+    },
+    permissionDenied: {
+      title: 'Location is blocked',
+      message: 'You cannot be online without your location.',
+      action: 'Allow location',
+    },
+    permissionApproximate: {
+      title: 'Location is approximate',
+      message: 'Passengers need to know exactly where you are.',
+      action: 'Turn on precise location',
+    },
+    batteryRestricted: {
+      title: 'Battery saving paused the app',
+      message: 'Your position stops being sent while the screen is off.',
+      action: 'Allow battery use',
+    },
+    noGpsSignal: {
+      title: 'No GPS signal',
+      message: 'Move into the open and keep the phone uncovered.',
+      action: 'Check GPS',
+    },
+  },
+  offer: {
+    title: 'Incoming request',
+    seconds: 'sec',
+    countdown_one: '{{count}} second to respond',
+    countdown_other: '{{count}} seconds to respond',
+    remainingTime: 'Time to respond',
+    passengerRating: '{{rating}} passenger',
+    unratedPassenger: 'New passenger',
+    pickupDetail: '{{distance}} to the pickup · {{duration}}',
+    destinationDetail: '{{distance}} trip · {{duration}}',
+    accept: 'Accept',
+    decline: 'Decline',
+  },
+  ride: {
+    accepted: { title: 'Pick up {{name}}', action: 'Arrived' },
+    driver_arrived: { title: 'Waiting for {{name}}', action: 'Start ride' },
+    in_progress: { title: 'Drop off {{name}}', action: 'Finish ride' },
+    waiting: 'wait',
+    waitingLabel: 'Waiting time: {{time}}',
+    chat: 'Chat',
+    unreadChat_one: 'Chat, {{count}} unread',
+    unreadChat_other: 'Chat, {{count}} unread',
+    call: 'Call',
+    navigate: 'Navigate',
+    navigateWith: 'Navigate with',
+    cancel: 'Cancel ride',
+    cancelled: 'Ride cancelled',
+    backToHome: 'Back to home',
+  },
+  payment: {
+    title: 'Collect from {{name}}',
+    instruction: {
+      pix: 'Receive it on your key',
+      card: 'Use your card terminal',
+      cash: 'Collect it in person',
+    },
+    estimate: 'This is the estimate. With no connection, collect this amount.',
+    calculating: 'This is the estimate. Calculating the final fare…',
+    endedByOthers:
+      'The passenger or an operator ended the ride. Collect the fare for the distance driven.',
+    received: 'Payment received',
+    notPaid: 'Not paid',
+    notPaidTitle: 'Close without payment?',
+    notPaidMessage: 'The ride is recorded as not paid, and its fare is left out of your total.',
+    notPaidConfirm: 'Close without payment',
+  },
+};

@@ -21,9 +21,11 @@ CREATE TABLE location_samples (
   accuracy_m real,
   speed_mps real,
   heading_deg real,
-  is_mocked boolean NOT NULL DEFAULT false,
-  PRIMARY KEY (ride_id, sampled_at)
+  is_mocked boolean NOT NULL DEFAULT false
 );
+-- It drops a resent sample, and limits a trace to one sample a second whatever a phone uploads.
+CREATE UNIQUE INDEX location_samples_second_key
+  ON location_samples (ride_id, date_bin('1 second', sampled_at, 'epoch'));
 
 -- The current route of an active ride. With the trace, it lets any process continue the tracking.
 CREATE TABLE ride_routes (

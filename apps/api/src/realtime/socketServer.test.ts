@@ -29,6 +29,17 @@ describe("an idle driver's socket", () => {
     expect(await newSocket.waitForEvent('offer:new')).toMatchObject({ rideId: ride.id });
   });
 
+  it('does not delay a shutdown from a dead zone', { timeout: 20_000 }, async () => {
+    const server = await startTestServer();
+    const proxy = await startLoopbackProxy(Number(new URL(server.url).port));
+    await connectSocket({ ...(await createDriver(server)), url: proxy.url });
+    proxy.blackhole();
+
+    const restart = server.restart();
+
+    await expect(restart).resolves.toBeUndefined();
+  });
+
   it.each([
     [59_000, true],
     [60_000, false],

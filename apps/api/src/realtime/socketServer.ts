@@ -1,16 +1,18 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Socket as TcpSocket } from 'node:net';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Server, type ServerOptions } from 'socket.io';
-import type { RealtimePublisher, UserChangeListener } from '../adapters/realtimePublisher';
+import type { RealtimePublisher } from '../adapters/realtimePublisher';
 import type { AppContext, BaseContext } from '../context';
 import { routeEvents } from './eventRouter';
-import { connectRedisAdapter } from './redisAdapter';
-import { OPERATORS_ROOM, getRideRoom, getUserRoom } from './rooms';
 import { disconnectExpiredSockets, requireAuthentication } from './socketAuthentication';
+import { createSocketPublisher } from './socketPublisher';
 import type { SocketServer } from './socketTypes';
 
 const USER_EVENTS_PER_MINUTE = 600;
 const TOKEN_EXPIRY_CHECK_INTERVAL_MS = 3_000;
+/** A phone in a dead zone never answers the close frame, and must not delay a shutdown. */
+const CLOSE_TIMEOUT_MS = 3_000;
 
 export const SOCKET_SERVER_OPTIONS = {
   // HTTP long-polling would need sticky routing.
@@ -30,48 +32,25 @@ export interface RealtimeServer {
   close(): Promise<void>;
 }
 
-export async function createRealtimeServer({
-  config,
-  logger,
-}: Pick<BaseContext, 'config' | 'logger'>): Promise<RealtimeServer> {
+export async function createRealtimeServer(
+  options: Pick<BaseContext, 'config' | 'logger'>,
+): Promise<RealtimeServer> {
   const io: SocketServer = new Server(SOCKET_SERVER_OPTIONS);
-  const userChangeListeners: UserChangeListener[] = [];
+  const { publisher, closePublisher } = await createSocketPublisher(io, options);
+  const tcpSockets = new Set<TcpSocket>();
   let tokenExpiryTimer: NodeJS.Timeout | undefined;
 
-  async function notifyListeners(userId: string | null): Promise<void> {
-    await Promise.all(userChangeListeners.map(async (listener) => listener(userId)));
-  }
-
-  function notifyOtherProcesses(userId: string): void {
-    if (config.REDIS_URL) io.serverSideEmit('user:changed', userId);
-  }
-
-  const closeRedisAdapter = config.REDIS_URL
-    ? await connectRedisAdapter(io, config.REDIS_URL, logger, () => void notifyListeners(null))
-    : undefined;
-  io.on('user:changed', notifyListeners);
-
   return {
-    publisher: {
-      emitToRide: (rideId, name, payload) => io.to(getRideRoom(rideId)).emit(name, payload),
-      emitToRideExceptUser: (rideId, userId, name, payload) =>
-        io.to(getRideRoom(rideId)).except(getUserRoom(userId)).emit(name, payload),
-      emitToRideAndUsers: (rideId, userIds, name, payload) =>
-        io.to([getRideRoom(rideId), ...userIds.map(getUserRoom)]).emit(name, payload),
-      emitToUser: (userId, name, payload) => io.to(getUserRoom(userId)).emit(name, payload),
-      emitToOperators: (name, payload) => io.to(OPERATORS_ROOM).emit(name, payload),
-      revalidateSockets(userId) {
-        notifyOtherProcesses(userId);
-        return notifyListeners(userId);
-      },
-      notifyOtherProcesses,
-      addUserChangeListener: (listener) => userChangeListeners.push(listener),
-    },
+    publisher,
     attach(httpServer, context) {
       const userLimiter = new RateLimiterMemory({ points: USER_EVENTS_PER_MINUTE, duration: 60 });
       requireAuthentication(context, io, userLimiter);
       io.on('connection', (socket) => routeEvents(context, socket, userLimiter));
       io.attach(httpServer);
+      httpServer.on('connection', (tcpSocket) => {
+        tcpSockets.add(tcpSocket);
+        tcpSocket.on('close', () => tcpSockets.delete(tcpSocket));
+      });
       tokenExpiryTimer = setInterval(
         () => disconnectExpiredSockets(context, io),
         TOKEN_EXPIRY_CHECK_INTERVAL_MS,
@@ -79,8 +58,12 @@ export async function createRealtimeServer({
     },
     async close() {
       clearInterval(tokenExpiryTimer);
+      const closeTimer = setTimeout(() => {
+        for (const tcpSocket of tcpSockets) tcpSocket.destroy();
+      }, CLOSE_TIMEOUT_MS);
       await io.close();
-      closeRedisAdapter?.();
+      clearTimeout(closeTimer);
+      closePublisher();
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Ride } from '@pertinho/shared';
 import type { Database } from '../pool';
 
-export type ActiveRide = Pick<Ride, 'id' | 'status' | 'cityId' | 'pickup' | 'destination'>;
+type ActiveRide = Pick<Ride, 'id' | 'status' | 'cityId' | 'pickup' | 'destination'>;
 
 /** Returns the ride of the passenger or driver `userId` that has not ended. */
 export async function findActiveRide(
@@ -17,4 +17,13 @@ export async function findActiveRide(
     values: [userId],
   });
   return rows[0];
+}
+
+export async function listActiveDriverRides(database: Database, driverIds: string[]) {
+  const { rows } = await database.query<Pick<Ride, 'id' | 'status'> & { driverId: string }>(
+    `SELECT id, status, driver_id AS "driverId" FROM rides
+     WHERE driver_id = ANY($1) AND closed_at IS NULL AND ended_at IS NULL`,
+    [driverIds],
+  );
+  return rows;
 }

@@ -1,5 +1,5 @@
 import { apiRoutes, type Ride } from '@pertinho/shared';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { callApi, connectSocket, type TestSocket } from '../../../test/apiClient';
 import { startLoopbackProxy } from '../../../test/loopbackProxy';
 import { createOfferedRide, respondToOffer, sendCommand } from '../../../test/rideActions';
@@ -187,6 +187,23 @@ describe('a snapshot', () => {
     const snapshot = await fetchSnapshot(passenger, ride);
 
     expect(snapshot).toMatchObject({ route: null, tracking: null });
+  });
+});
+
+describe('a change that was committed but never published', () => {
+  it.each([
+    ['in_progress', 'started_at = now()'],
+    ['cancelled', `cancelled_by = 'system', ended_at = now(), closed_at = now()`],
+  ])('reaches the passenger within 10 s when it is to %s', async (status, assignments) => {
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const server = await startTestServer();
+    const { passengerSocket } = await createLiveRide(server, 'driver_arrived');
+    await server.context.pool.query(`UPDATE rides SET status = $1, ${assignments}`, [status]);
+
+    vi.advanceTimersByTime(10_000);
+
+    expect(await passengerSocket.waitForEvent('ride:status')).toMatchObject({ ride: { status } });
   });
 });
 

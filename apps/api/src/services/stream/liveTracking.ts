@@ -11,6 +11,7 @@ import { storeSamples, type UserSample } from '../../database/repositories/locat
 import { getRide } from '../../database/repositories/rideViews';
 import { AppError } from '../../errors/appErrors';
 import type { PartyCaller } from '../auth/authorization';
+import { findMissedChanges } from './missedChanges';
 import { createSampleWriter } from './sampleWriter';
 import {
   getProgress,
@@ -22,6 +23,7 @@ import { TrackerCache } from './trackerCache';
 
 /** A slower route does not hold back a command's response. `ride:route` still delivers it. */
 const FIRST_ROUTE_TIMEOUT_MS = 1_500;
+const CACHE_CHECK_INTERVAL_MS = 10_000;
 
 export interface LiveTracking {
   /**
@@ -85,11 +87,23 @@ async function publishRideChange(
   return buildSnapshot(context, ride, trackedRide);
 }
 
+async function checkCache(context: StreamContext, cache: TrackerCache): Promise<void> {
+  cache.evictIdleEntries();
+  try {
+    for (const rideId of await findMissedChanges(context.pool, await cache.listRides())) {
+      await publishRideChange(context, cache, rideId);
+    }
+  } catch (error) {
+    context.logger.warn({ err: error }, 'Publishing missed ride changes failed');
+  }
+}
+
 export function createLiveTracking(context: StreamContext): LiveTracking {
   const { clock, realtime } = context;
   const writer = createSampleWriter((samples) => storeBatch(context, samples));
   const cache = new TrackerCache(context);
   realtime.addUserChangeListener((userId) => cache.invalidateDriver(userId));
+  const checkTimer = setInterval(() => checkCache(context, cache), CACHE_CHECK_INTERVAL_MS);
 
   return {
     async addSamples({ userId, role }, samples) {
@@ -110,7 +124,8 @@ export function createLiveTracking(context: StreamContext): LiveTracking {
     publishRideChange: (rideId) => publishRideChange(context, cache, rideId),
 
     async stop() {
-      cache.stop();
+      clearInterval(checkTimer);
+      cache.invalidateDriver(null);
       await writer.waitUntilIdle();
     },
   };

@@ -110,6 +110,18 @@ describe('an upload', () => {
     expect(await findPositionTime(server, driver.id)).toBe(third?.ts);
   });
 
+  it('adds at most one sample a second to the trace', async () => {
+    const server = await startTestServer();
+    const { ride, driver } = await createRide(server, 'accepted');
+    const sample = createNextSample(server, -550);
+    const secondStartMs = sample.ts - (sample.ts % 1_000);
+    const samples = [0, 1, 999].map((offsetMs) => ({ ...sample, ts: secondStartMs + offsetMs }));
+
+    await uploadSamples(driver, samples);
+
+    expect(await listTraceTimes(server, ride.id)).toHaveLength(1);
+  });
+
   it('emits only its newest sample', async () => {
     const server = await startTestServer();
     const { driver, passengerSocket } = await createLiveRide(server, 'accepted');

@@ -15,7 +15,6 @@ interface CacheEntry {
 /** Holds a tracker per driver who sends samples to this process. PostgreSQL has the truth. */
 export class TrackerCache {
   private readonly entriesByDriverId = new Map<string, CacheEntry>();
-  private readonly evictionTimer = setInterval(() => this.evictIdleEntries(), MAX_IDLE_MS);
 
   constructor(private readonly context: StreamContext) {}
 
@@ -27,6 +26,15 @@ export class TrackerCache {
   /** Returns the driver's tracked ride if it is cached. */
   async findRide(driverId: string): Promise<TrackedRide | null> {
     return this.entriesByDriverId.get(driverId)?.trackedRide ?? null;
+  }
+
+  /** Returns what is cached, by driver id. */
+  async listRides(): Promise<Map<string, TrackedRide | null>> {
+    const rides = new Map<string, TrackedRide | null>();
+    for (const [driverId, { trackedRide }] of this.entriesByDriverId) {
+      if (trackedRide) rides.set(driverId, await trackedRide);
+    }
+    return rides;
   }
 
   /** Returns the latest update of the driver's ride, if there is one. */
@@ -51,9 +59,13 @@ export class TrackerCache {
     }
   }
 
-  stop(): void {
-    clearInterval(this.evictionTimer);
-    this.invalidateDriver(null);
+  evictIdleEntries(): void {
+    const nowMs = this.context.clock.getNowMs();
+    for (const [driverId, entry] of this.entriesByDriverId) {
+      if (nowMs - entry.usedAtMs <= MAX_IDLE_MS) continue;
+      this.invalidateDriver(driverId);
+      this.entriesByDriverId.delete(driverId);
+    }
   }
 
   private getOrCreateEntry(driverId: string): CacheEntry {
@@ -77,14 +89,5 @@ export class TrackerCache {
       },
     );
     return entry.trackedRide;
-  }
-
-  private evictIdleEntries(): void {
-    const nowMs = this.context.clock.getNowMs();
-    for (const [driverId, entry] of this.entriesByDriverId) {
-      if (nowMs - entry.usedAtMs <= MAX_IDLE_MS) continue;
-      this.invalidateDriver(driverId);
-      this.entriesByDriverId.delete(driverId);
-    }
   }
 }

@@ -6,7 +6,7 @@ import { fetchRide, sendCommand, startSearch } from '../../apps/api/test/rideAct
 import { findPositionTime, listTraceTimes } from '../../apps/api/test/streamFactories';
 import { startTestServer } from '../../apps/api/test/testServer';
 import { createDriver } from '../../apps/api/test/userFactories';
-import { selectTracking } from '../../apps/mobile/src/store/rideSelectors';
+import { selectRoute, selectTracking } from '../../apps/mobile/src/store/rideSelectors';
 import {
   connectPhone,
   createRideOnPhones,

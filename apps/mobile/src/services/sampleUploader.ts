@@ -7,7 +7,7 @@ import {
 import { isRefusal } from '../api/apiError';
 import type { AppState } from '../store/appStore';
 import { isRideOpen } from '../store/rideSelectors';
-import { applyOffer } from '../store/rideUpdates';
+import { applyOffer, applySnapshot } from '../store/rideUpdates';
 import { selectIsPositionShared } from '../store/statusSelectors';
 import type { ClientContext } from './clientContext';
 import { createRetryingTask, type RetryingTask } from './retryingTask';

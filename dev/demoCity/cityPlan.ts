@@ -138,7 +138,7 @@ export const MERGED_BLOCKS: LatticeBox[] = [
 ];
 
 export const LANDMARKS: [name: string, tags: Record<string, string>, point: LatticePoint][] = [
-  ['Mercado Municipal', { amenity: 'marketplace' }, [29.4, 2.5]],
+  ['Mercado Municipal', { amenity: 'marketplace' }, [26, 0.7]],
   ['Rodoviária', { amenity: 'bus_station' }, [-44, 0.7]],
   ['Hospital Municipal', { amenity: 'hospital' }, [13, -29.3]],
   ['Igreja Matriz de São Sebastião', { amenity: 'place_of_worship' }, [2.5, 6]],

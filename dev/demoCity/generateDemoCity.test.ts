@@ -9,6 +9,7 @@ import { DEMO_CITY, LANDMARKS } from './cityPlan';
 import { generateDemoCity } from './generateDemoCity';
 import { getLatticePosition } from './lattice';
 
+const ONE_WAY_DETOUR_M = 600;
 const SQUARE = { lat: DEMO_CITY.centerLat, lng: DEMO_CITY.centerLng };
 
 const workDirectory = await mkdtemp(join(tmpdir(), 'pertinho-demo-'));
@@ -35,5 +36,5 @@ it.each(LANDMARKS)('has a direct drive from the square to %s', async (_name, _ta
 
   const route = await routingEngine.findRoute('demo', SQUARE, landmark);
 
-  expect(route.line.lengthM).toBeLessThan(2 * getDistanceM(SQUARE, landmark) + 200);
+  expect(route.line.lengthM).toBeLessThan(1.5 * getDistanceM(SQUARE, landmark) + ONE_WAY_DETOUR_M);
 });

@@ -3,7 +3,7 @@ import { isNumeral, normalizeText, parseTerms, type Term } from './addressTerms'
 import { GENERIC_WORDS } from './addressVocabulary';
 
 const MAX_TERM_COUNT = 12;
-const MAX_HOUSE_NUMBER_READING_COUNT = 3;
+const MAX_HOUSE_NUMBER_READING_COUNT = 2;
 const MIN_COMPOUND_LENGTH = 7;
 const HOUSE_NUMBER = /^[1-9]\d{0,4}$/;
 

@@ -1,4 +1,4 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize, sortBy, sumBy } from 'es-toolkit';
 import type { QueryReading } from './addressQuery';
 import type { Term } from './addressTerms';
 import { GENERIC_WORDS } from './addressVocabulary';
@@ -7,6 +7,7 @@ import { getTermSimilarity } from './termSimilarity';
 
 const GENERIC_WORD_WEIGHT = 0.25;
 const MIN_QUERY_COVERAGE = 0.55;
+const MAX_CANDIDATE_COUNT = 2_000;
 // People skip words of a name, but without its letter or number "Rua 15-A" is another street.
 const CODE = /^(\d+|[a-z])$/;
 
@@ -35,6 +36,9 @@ interface TypedTerm {
   weight: number;
   similarities: Map<IndexedTerm, number>;
   citySimilarity: number;
+  /** The terms whose entries are worth scoring, and the number of those entries. */
+  selectingTerms: IndexedTerm[];
+  entryCount: number;
 }
 
 function getTermWeight(term: Term): number {
@@ -52,7 +56,13 @@ function createTypedTerm(index: SearchIndex, typed: Term): TypedTerm {
     if (similarity > 0) similarities.set(term, similarity);
   }
   const citySimilarity = getBestSimilarity(similarities, index.cityTerms);
-  return { weight: getTermWeight(typed), similarities, citySimilarity };
+  // A letter starts thousands of words, so it selects only the entries named after it, if any are.
+  const letterTerm = /^[a-z]$/.test(typed.canonical)
+    ? index.termsByText.get(typed.text)
+    : undefined;
+  const selectingTerms = letterTerm?.entries.length ? [letterTerm] : [...similarities.keys()];
+  const entryCount = sumBy(selectingTerms, (term) => term.entries.length);
+  return { weight: getTermWeight(typed), similarities, citySimilarity, selectingTerms, entryCount };
 }
 
 function getSimilarityOutsideName(typed: TypedTerm, { keywords, detail }: IndexedEntry): number {
@@ -108,12 +118,12 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
   );
 }
 
-/** Returns the entries that have a typed term. "Rua" selects entries only when typed alone. */
+/** Returns the entries that have a typed term, leaving out the terms that too many entries have. */
 function listCandidates(typedTerms: TypedTerm[]): Set<IndexedEntry> {
-  const maxWeight = Math.max(...typedTerms.map((typed) => typed.weight));
   const candidates = new Set<IndexedEntry>();
-  for (const { similarities } of typedTerms.filter((typed) => typed.weight === maxWeight)) {
-    for (const term of similarities.keys()) term.entries.forEach((entry) => candidates.add(entry));
+  for (const { selectingTerms, entryCount } of sortBy(typedTerms, ['entryCount'])) {
+    if (candidates.size > 0 && candidates.size + entryCount > MAX_CANDIDATE_COUNT) break;
+    for (const term of selectingTerms) term.entries.forEach((entry) => candidates.add(entry));
   }
   return candidates;
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { AddressEntry } from '../../database/repositories/addresses';
 import { parseTerms, type Term } from './addressTerms';
 import { GENERIC_WORDS } from './addressVocabulary';
@@ -24,12 +25,13 @@ export interface SearchIndex {
 
 export function createSearchIndex(entries: AddressEntry[], cityName: string): SearchIndex {
   const termsByText = new Map<string, IndexedTerm>();
-  const indexText = (text: string) =>
+  const indexText = memoize((text: string) =>
     parseTerms(text).map((term) => {
       const indexedTerm = termsByText.get(term.text) ?? { entries: [], ...term };
       termsByText.set(term.text, indexedTerm);
       return indexedTerm;
-    });
+    }),
+  );
 
   for (const [entryIndex, entry] of entries.entries()) {
     const names = [entry.label, ...entry.aliases].map(indexText).filter((name) => name.length > 0);

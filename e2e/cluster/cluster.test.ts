@@ -11,7 +11,7 @@ import {
 import { createRide } from '../../apps/api/test/rideFactories';
 import { listTraceTimes, uploadSamples } from '../../apps/api/test/streamFactories';
 import { getTestPosition } from '../../apps/api/test/testCity';
-import { createDriver, createPassenger, type TestUser } from '../../apps/api/test/userFactories';
+import { createDriver, createPassenger } from '../../apps/api/test/userFactories';
 import { connectPhone, waitUntil } from '../network/testPhone';
 import { startCluster } from './testCluster';
 

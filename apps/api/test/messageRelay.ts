@@ -15,9 +15,9 @@ export interface MessageFault {
 
 interface RelayedMessage {
   /** Delivers the message, and resolves to a function that returns its response to the sender. */
-  forward(): Promise<() => void>;
+  forwardMessage(): Promise<() => void>;
   /** Closes the sender's connection, so that it need not wait for its timeout. */
-  abort(): void;
+  closeConnection(): void;
 }
 
 /** Applies one of `faults` to each message, and none after the last. */
@@ -31,7 +31,7 @@ function createFaultInjector(faults: MessageFault[]) {
     for (const held of heldMessages) {
       if (held.dueIndex > maxDueIndex) continue;
       heldMessages.delete(held);
-      lateDeliveries.push(held.message.forward().catch(() => {}));
+      lateDeliveries.push(held.message.forwardMessage().catch(() => {}));
     }
   }
 
@@ -45,9 +45,9 @@ function createFaultInjector(faults: MessageFault[]) {
     if (kind === 'delay' || kind === 'duplicate') {
       heldMessages.add({ dueIndex: messageIndex + overtakingCount, message });
     }
-    if (kind === 'drop' || kind === 'delay') return message.abort();
-    const sendResponse = await message.forward().catch(() => message.abort);
-    if (kind === 'dropResponse') message.abort();
+    if (kind === 'drop' || kind === 'delay') return message.closeConnection();
+    const sendResponse = await message.forwardMessage().catch(() => message.closeConnection);
+    if (kind === 'dropResponse') message.closeConnection();
     else sendResponse();
   }
 
@@ -64,8 +64,8 @@ function createHttpMessage(targetUrl: string, request: IncomingMessage, response
   const { method, url, headers } = request;
   const pendingBody = text(request).catch(() => '');
   return {
-    abort: () => void response.destroy(),
-    async forward() {
+    closeConnection: () => void response.destroy(),
+    async forwardMessage() {
       const result = await fetch(`${targetUrl}${url}`, {
         method,
         headers: { authorization: headers.authorization ?? '', 'content-type': 'application/json' },
@@ -94,18 +94,19 @@ export async function startMessageRelay(targetUrl: string, faults: MessageFault[
     const upstream = io(targetUrl, { auth, transports: ['websocket'], forceNew: true });
     upstreamSockets.push(upstream);
     upstream.once('connect', () => next()).once('connect_error', next);
-    const abort = () => void socket.disconnect(true);
+    const closeConnection = () => void socket.disconnect(true);
 
     socket.onAny((name: string, body: unknown, acknowledge: (result: unknown) => void) => {
-      const forward = async () => acknowledge.bind(null, await upstream.emitWithAck(name, body));
-      void relayMessage({ abort, forward });
+      const forwardMessage = async () =>
+        acknowledge.bind(null, await upstream.emitWithAck(name, body));
+      void relayMessage({ closeConnection, forwardMessage });
     });
     upstream.onAny((name: string, payload: unknown) => {
-      const forward = async () => {
+      const forwardMessage = async () => {
         socketServer.emit(name, payload);
         return () => {};
       };
-      if (socket.connected) void relayMessage({ abort, forward });
+      if (socket.connected) void relayMessage({ closeConnection, forwardMessage });
     });
   }
 

@@ -20,7 +20,7 @@ export function createAccountActions(
       const { user, ...tokens } = await api.callRoute(apiRoutes.verifyCode, { body });
       await session.start(tokens, user);
       // The code is used up, so a failed load waits on the loading screen for its retry.
-      if (!(await stateSync.run()) && store.getState().accessToken) {
+      if (!(await stateSync.runNow()) && store.getState().accessToken) {
         store.setState({ sessionStatus: 'loading' });
       }
     },
@@ -52,14 +52,14 @@ export function createAccountActions(
         store.setState({ user });
       } finally {
         // This also finds the account if the response was lost.
-        void stateSync.run();
+        void stateSync.runNow();
       }
     },
 
     async updateProfile(body) {
       store.setState({ user: await api.callRoute(apiRoutes.updateProfile, { body }) });
       // A driver's new name or photo needs approval again.
-      void stateSync.run();
+      void stateSync.runNow();
     },
 
     async submitDriverApplication(body) {

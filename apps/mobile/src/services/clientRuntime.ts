@@ -65,7 +65,7 @@ export class ClientRuntime {
       services.appState.addListener((isForeground) => this.handleAppStateChange(isForeground)),
     ];
     void refreshDeviceStatus(this.context);
-    void this.restoration.run();
+    void this.restoration.runNow();
   }
 
   stop(): void {
@@ -83,16 +83,16 @@ export class ClientRuntime {
   }
 
   async reconnect(): Promise<void> {
-    await Promise.all([this.context.socket.connect(), this.flushQueues(), this.stateSync.run()]);
+    await Promise.all([this.context.socket.connect(), this.flushQueues(), this.stateSync.runNow()]);
   }
 
   private flushQueues(): Promise<unknown> {
-    return Promise.all([this.outboxSender.flush(), this.sampleUploader.run()]);
+    return Promise.all([this.outboxSender.flushOutbox(), this.sampleUploader.runNow()]);
   }
 
   /** In the background this is the only code that runs, so it does the timers' work too. */
   private async handleTaskRun(readings: LocationSample[]): Promise<void> {
-    if (!(await this.restoration.run())) return;
+    if (!(await this.restoration.runNow())) return;
     this.expiryMonitor.removeExpiredState();
     if (await this.recordReadings(readings)) this.locationTask.recordActivity();
     this.context.socket.maintainConnection();
@@ -140,7 +140,7 @@ export class ClientRuntime {
     if (cause === 'heartbeatTimeout') store.setState({ isSynced: false, isServerReachable: false });
     else if (cause === 'disconnected') store.setState({ isSynced: false });
     // On a network that blocks WebSockets, this polls the ride at the pace of the backoff.
-    else void this.stateSync.run();
+    else void this.stateSync.runNow();
   }
 
   private handleNetworkChange(hasNetwork: boolean): void {
@@ -159,7 +159,7 @@ export class ClientRuntime {
     store.setState({ isSynced: false });
     this.runMaintenance();
     void refreshDeviceStatus(this.context);
-    void this.restoration.run();
+    void this.restoration.runNow();
     void this.reconnect();
     queryClient.getQueryCache().onFocus();
   }

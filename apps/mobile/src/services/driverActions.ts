@@ -66,13 +66,13 @@ export function createDriverActions(
         });
         throw error;
       } finally {
-        if (store.getState().pendingAvailability === 'offline') void stateSync.run();
+        if (store.getState().pendingAvailability === 'offline') void stateSync.runNow();
       }
     },
 
     async goOffline() {
       store.setState({ pendingAvailability: 'offline' });
-      await stateSync.run();
+      await stateSync.runNow();
     },
 
     async respondToOffer(body) {
@@ -88,7 +88,7 @@ export function createDriverActions(
       } catch (error) {
         if (isRefusal(error)) store.setState((state) => closeOffer(state, body.offerId));
         // The ride is the driver's if only the acknowledgement was lost.
-        void stateSync.run();
+        void stateSync.runNow();
         throw error;
       }
     },

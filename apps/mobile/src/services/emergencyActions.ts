@@ -28,8 +28,8 @@ export function createEmergencyActions(
       .outbox.some(
         (entry) => entry.event === 'emergency:alert' && entry.body.rideId === body.rideId,
       );
-    if (isAlreadyQueued) void outboxSender.flush();
-    else await outboxSender.enqueue({ event: 'emergency:alert', body });
+    if (isAlreadyQueued) void outboxSender.flushOutbox();
+    else await outboxSender.enqueueEntry({ event: 'emergency:alert', body });
   }
 
   return {

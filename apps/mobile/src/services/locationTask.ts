@@ -87,12 +87,12 @@ export function createLocationTask(context: ClientContext) {
 
   function restartTask(): void {
     hasFailed = true;
-    void reconciliation.run();
+    void reconciliation.runNow();
   }
 
   return {
     /** Starts, restarts or stops the task. Resolves to false if the system refused. */
-    reconcile: reconciliation.run,
+    reconcile: reconciliation.runNow,
     stop: reconciliation.stop,
 
     recordActivity(): void {
@@ -119,7 +119,7 @@ export function createLocationTask(context: ClientContext) {
         state.locationPermission !== previous.locationPermission ||
         selectNeedsLocationTask(state) !== selectNeedsLocationTask(previous)
       ) {
-        void reconciliation.run();
+        void reconciliation.runNow();
       }
     },
   };

@@ -61,13 +61,13 @@ export function createOutboxSender(
       if (error instanceof UnacknowledgedEventError) return;
       if (!isRefusal(error)) throw error;
       store.setState((state) => applyRefusal(state, entry, error));
-      void stateSync.run();
+      void stateSync.runNow();
     }
     await outbox.removeEntry(entry);
   }
 
   async function waitForTask(task: RetryingTask): Promise<void> {
-    if (!(await task.run())) throw new Error('A task that precedes the next command failed');
+    if (!(await task.runNow())) throw new Error('A task that precedes the next command failed');
   }
 
   function hasEarlierSamples({ body }: OutboxEntry): boolean {
@@ -98,14 +98,14 @@ export function createOutboxSender(
     }
   });
 
-  const flush = () => Promise.all([alertTask.run(), commandTask.run()]);
+  const flushOutbox = () => Promise.all([alertTask.runNow(), commandTask.runNow()]);
 
   return {
-    flush,
+    flushOutbox,
     /** Resolves once `entry` is in storage. Sending does not wait for that write. */
-    async enqueue(entry: OutboxEntry): Promise<void> {
+    async enqueueEntry(entry: OutboxEntry): Promise<void> {
       const pendingWrite = outbox.addEntry(entry);
-      void flush();
+      void flushOutbox();
       await pendingWrite;
     },
     stop(): void {

@@ -19,7 +19,7 @@ it.each([
 it('repeats a failed attempt until one succeeds', async () => {
   const runAttempt = jest.fn().mockRejectedValueOnce('first').mockRejectedValueOnce('second');
 
-  void createRetryingTask(runAttempt).run();
+  void createRetryingTask(runAttempt).runNow();
   await jest.runAllTimersAsync();
 
   expect(runAttempt).toHaveBeenCalledTimes(3);
@@ -28,11 +28,11 @@ it('repeats a failed attempt until one succeeds', async () => {
 it('makes one more attempt for all the calls during an attempt', async () => {
   const runAttempt = jest.fn(() => new Promise<void>((resolve) => setTimeout(resolve, 100)));
   const task = createRetryingTask(runAttempt);
-  void task.run();
+  void task.runNow();
   await jest.advanceTimersByTimeAsync(50);
 
-  void task.run();
-  void task.run();
+  void task.runNow();
+  void task.runNow();
   await jest.runAllTimersAsync();
 
   expect(runAttempt).toHaveBeenCalledTimes(2);
@@ -41,7 +41,7 @@ it('makes one more attempt for all the calls during an attempt', async () => {
 it('makes no attempt once stopped', async () => {
   const runAttempt = jest.fn().mockRejectedValue('failure');
   const task = createRetryingTask(runAttempt);
-  await task.run();
+  await task.runNow();
 
   task.stop();
   await jest.runAllTimersAsync();

@@ -13,7 +13,7 @@ export interface RetryingTask {
    * Makes an attempt now, or after the one in progress, and resolves to whether it succeeded. It
    * never waits for the backoff timer, which does not fire in the background on Android.
    */
-  run(): Promise<boolean>;
+  runNow(): Promise<boolean>;
   waitUntilIdle(): Promise<unknown>;
   stop(): void;
 }
@@ -38,22 +38,22 @@ export function createRetryingTask(runAttempt: () => Promise<void>): RetryingTas
     } catch {
       pendingResult = null;
       failureCount += 1;
-      if (isAttemptRequested) void run();
-      else if (!isStopped) retryTimer = setTimeout(run, getBackoffMs(failureCount));
+      if (isAttemptRequested) void runNow();
+      else if (!isStopped) retryTimer = setTimeout(runNow, getBackoffMs(failureCount));
       return false;
     }
   }
 
-  function run(): Promise<boolean> {
+  function runNow(): Promise<boolean> {
     clearTimeout(retryTimer);
     isAttemptRequested = true;
-    // Starting in a microtask lets `runAttempt` call `run` through a store listener.
+    // Starting in a microtask lets `runAttempt` call `runNow` through a store listener.
     pendingResult ??= Promise.resolve().then(runAttempts);
     return pendingResult;
   }
 
   return {
-    run,
+    runNow,
     waitUntilIdle: async () => pendingResult,
     stop() {
       isStopped = true;

@@ -48,10 +48,10 @@ export function createRideActions(
       }
       const body = { ...request, clientId: unansweredRequest.clientId };
       // The server refuses a request while the cancellation of the last ride is still queued.
-      if (store.getState().outbox.length > 0) await outboxSender.flush();
+      if (store.getState().outbox.length > 0) await outboxSender.flushOutbox();
       const snapshot = await api.callRoute(apiRoutes.requestRide, { body }).catch((error) => {
         // The ride exists if only the response was lost.
-        void stateSync.run();
+        void stateSync.runNow();
         throw error;
       });
       unansweredRequest = null;
@@ -64,7 +64,7 @@ export function createRideActions(
       if (!ride) return;
       const command = createRideCommand(context, ride, action);
       if (applyRideCommand(ride, command, state.user?.role) === ride) return;
-      await outboxSender.enqueue({ event: 'ride:command', body: command });
+      await outboxSender.enqueueEntry({ event: 'ride:command', body: command });
     },
 
     dismissRide() {
@@ -78,7 +78,7 @@ export function createRideActions(
     async sendMessage(text) {
       if (text.trim() === '') return;
       const body = { ...createCommandBase(context), text };
-      await outboxSender.enqueue({ event: 'chat:send', body });
+      await outboxSender.enqueueEntry({ event: 'chat:send', body });
     },
 
     async createShareLink() {

@@ -37,7 +37,7 @@ export function createRideWatcher({ store, socket }: ClientContext) {
     if (watchedSnapshot && watchedSnapshot.ride.id !== getWatchedRideId()) {
       store.setState({ watchedSnapshot: null });
     }
-    void roomTask.run();
+    void roomTask.runNow();
   }
 
   function watchRide(rideId: string): Unsubscribe {

@@ -59,7 +59,7 @@ export function createSampleUploader(
     if (store.getState().offer === previousOffer) {
       store.setState((state) => applyOffer(state, response.offer));
     }
-    if (isRideOutdated(store.getState(), response)) void stateSync.run();
+    if (isRideOutdated(store.getState(), response)) void stateSync.runNow();
   }
 
   async function sendLiveSample(sample: LocationSample): Promise<void> {

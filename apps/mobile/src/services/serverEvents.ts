@@ -1,4 +1,4 @@
-import type { RideSnapshot, ServerToClientEvents } from '@pertinho/shared';
+import { getCurrentLeg, type RideSnapshot, type ServerToClientEvents } from '@pertinho/shared';
 import {
   applyMessages,
   applyOffer,
@@ -37,17 +37,17 @@ export function createServerEventHandlers(
       if (isOperator()) rideWatcher.applyWatchedSnapshot(snapshot);
       else store.setState((state) => applySnapshot(state, snapshot));
     },
-    'ride:route': ({ rideId, route }) => updateTrackedRide({ route }, rideId),
-    'driver:location': (tracking) => {
-      updateTrackedRide({ tracking });
-      // A route that arrives before the status of its leg is discarded, and is not sent again.
+    'ride:route': ({ rideId, route }) => {
+      updateTrackedRide({ route }, rideId);
+      // A leg's status precedes its route, so a route for another leg reveals a lost status.
       const { snapshot } = store.getState();
-      if (snapshot?.tracking?.routeId && !snapshot.route) void stateSync.run();
+      if (snapshot && route.leg !== getCurrentLeg(snapshot.ride.status)) void stateSync.runNow();
     },
+    'driver:location': (tracking) => updateTrackedRide({ tracking }),
     'chat:message': (message) => store.setState((state) => applyMessages(state, [message])),
     'offer:new': (offer) => store.setState((state) => applyOffer(state, offer)),
     'offer:closed': ({ offerId }) => store.setState((state) => closeOffer(state, offerId)),
-    'account:changed': () => void stateSync.run(),
+    'account:changed': () => void stateSync.runNow(),
     'notification:push': notifier.showPush,
     'emergency:alert': () => refreshOperatorList(queryClient, 'alerts'),
     'operator:changed': ({ list }) => refreshOperatorList(queryClient, list),

@@ -77,6 +77,6 @@ export function createStateSync(context: ClientContext): RetryingTask {
 
 /** Rejects unless the times in the queues are confirmed, or corrected, by the server's clock. */
 export async function verifyClock({ clock }: ClientContext, stateSync: RetryingTask) {
-  if (!clock.isVerified()) await stateSync.run();
+  if (!clock.isVerified()) await stateSync.runNow();
   if (!clock.isVerified()) throw new Error('The clock offset could not be measured');
 }

@@ -14,6 +14,7 @@ import type {
 } from '@pertinho/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationPermission, PermissionState } from '../device/types';
+import type { ApplicationDraft } from './applicationDraft';
 
 export type OutboxEntry =
   | { event: 'ride:command'; body: RideCommand }
@@ -40,6 +41,7 @@ interface AccountState extends RideState {
   /** Null while signed in means that the number has not registered yet. */
   user: User | null;
   driverProfile: DriverProfile | null;
+  applicationDraft: ApplicationDraft | null;
   trustedContacts: TrustedContact[];
   supportPhone: string | null;
   accessToken: string | null;
@@ -99,6 +101,7 @@ export const INITIAL_ACCOUNT_STATE: AccountState = {
   ...INITIAL_RIDE_STATE,
   user: null,
   driverProfile: null,
+  applicationDraft: null,
   trustedContacts: [],
   supportPhone: null,
   accessToken: null,

@@ -8,6 +8,7 @@ import {
 } from '@pertinho/shared';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
+import { applicationDraftSchema } from './applicationDraft';
 import type { AppState } from './appStore';
 import { createStoredValue } from './storedValue';
 
@@ -21,6 +22,7 @@ const cachedStateSchema = userStateSchema
   })
   .extend({
     user: userSchema,
+    applicationDraft: applicationDraftSchema.nullable().catch(null),
     supportPhone: z.string().nullable(),
     ride: rideSchema.nullish(),
     route: trackingRouteSchema.nullish(),

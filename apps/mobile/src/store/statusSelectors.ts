@@ -36,23 +36,28 @@ export function selectNeedsLocationTask(state: AppState): boolean {
   return selectIsPositionShared(state) || selectHasActiveRide(state) || state.outbox.length > 0;
 }
 
+type LocationAccessFault = 'permissionDenied' | 'permissionApproximate' | 'gpsOff';
+
+export function selectLocationAccessFault(state: AppState): LocationAccessFault | null {
+  const permission = state.locationPermission;
+  if (permission && permission.status !== 'granted') return 'permissionDenied';
+  if (permission?.isApproximate) return 'permissionApproximate';
+  return state.isGpsEnabled ? null : 'gpsOff';
+}
+
 export type DeliveryStatus =
+  | LocationAccessFault
   | 'inactive'
   | 'delivering'
   | 'noNetwork'
-  | 'gpsOff'
-  | 'permissionDenied'
-  | 'permissionApproximate'
   | 'batteryRestricted'
   | 'noGpsSignal';
 
 /** Returns whether the user's position reaches the server and, if not, the cause. */
 export function selectDeliveryStatus(state: AppState): DeliveryStatus {
-  const permission = state.locationPermission;
   if (!selectIsPositionShared(state)) return 'inactive';
-  if (permission && permission.status !== 'granted') return 'permissionDenied';
-  if (permission?.isApproximate) return 'permissionApproximate';
-  if (!state.isGpsEnabled) return 'gpsOff';
+  const accessFault = selectLocationAccessFault(state);
+  if (accessFault) return accessFault;
   if (selectIsDisconnected(state)) return 'noNetwork';
   // Android restricts nearly every app by default, so the restriction alone is not a fault.
   if (state.isBatteryRestricted && state.hasStalledInBackground) return 'batteryRestricted';

@@ -67,7 +67,7 @@ export function TopBar({
       {!isFloating && (
         <View style={styles.center}>
           {title ? (
-            <AppText role="heading" variant="title" numberOfLines={1}>
+            <AppText role="heading" variant="title" align="center" numberOfLines={2}>
               {title}
             </AppText>
           ) : (

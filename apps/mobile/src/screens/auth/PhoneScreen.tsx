@@ -1,6 +1,7 @@
 import { apiRoutes } from '@pertinho/shared';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PhoneField } from '../../components/PhoneField';
@@ -18,10 +19,16 @@ import { useCodeRequest } from './useCodeRequest';
 // The shortest number that a person may think is complete. Submitting it says what is missing.
 const MIN_DIGIT_COUNT = 8;
 
+// In a lower window, or with larger text, the illustration would push the field out of view.
+const MIN_ILLUSTRATED_HEIGHT = 580;
+
 export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
   const { t } = useTranslation();
   const wasSessionRevoked = useAppState((state) => state.wasSessionRevoked);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration =
+    height / fontScale >= MIN_ILLUSTRATED_HEIGHT && !isKeyboardVisible && !wasSessionRevoked;
   const openPrivacyNotice = useOpenPrivacyNotice();
   const requestCode = useCodeRequest();
   const form = useSchemaForm(apiRoutes.requestCode.body, { phone: '' });
@@ -57,7 +64,7 @@ export function PhoneScreen({ navigation }: ScreenProps<'Phone'>) {
       }
     >
       {wasSessionRevoked && <Notice message={t('auth.phone.sessionRevoked')} />}
-      {!isKeyboardVisible && !wasSessionRevoked && <TownIllustration />}
+      {hasIllustration && <TownIllustration />}
       <AuthHeading title={t('auth.phone.title')} subtitle={t('auth.phone.subtitle')} />
       <PhoneField
         form={form}

@@ -90,7 +90,7 @@ export function TownIllustration() {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 150,
+    minHeight: 140,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,

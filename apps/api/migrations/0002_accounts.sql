@@ -3,10 +3,16 @@ CREATE TYPE user_role AS ENUM ('passenger', 'driver', 'operator');
 CREATE TYPE user_status AS ENUM ('active', 'suspended', 'deleted');
 CREATE TYPE driver_approval AS ENUM ('pending', 'approved', 'rejected');
 
+-- An index needs an immutable function, which unaccent is once its dictionary is fixed.
+CREATE FUNCTION to_search_text(original text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN lower(unaccent('unaccent'::regdictionary, original));
+
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   phone text CHECK (phone ~ '^\+55\d{11}$'),
   name text,
+  search_name text COLLATE "C" GENERATED ALWAYS AS (to_search_text(name)) STORED,
   photo_id uuid,
   -- Null between the first verified code and registration.
   role user_role,
@@ -29,6 +35,9 @@ CREATE UNIQUE INDEX users_phone_key ON users (phone) WHERE status <> 'deleted';
 CREATE INDEX users_deleted_phone_idx ON users (phone) WHERE status = 'deleted';
 CREATE INDEX users_operator_idx ON users (id) WHERE role = 'operator';
 CREATE INDEX users_photo_id_idx ON users (photo_id);
+CREATE INDEX users_name_prefix_idx ON users (search_name);
+CREATE INDEX users_search_idx ON users USING gin (search_name gin_trgm_ops, phone gin_trgm_ops)
+  WITH (fastupdate = off);
 
 -- The latest code of a number. Both hashes are keyed, so a copy of the table reveals neither.
 CREATE TABLE sign_in_codes (

@@ -37,20 +37,28 @@ export interface AccountSearch {
   platePart: string | null;
 }
 
+// A common name matches thousands of accounts. Those that begin with it are always ranked.
+const MAX_CANDIDATE_COUNT = 200;
+
 export async function searchUserIds(
   database: Database,
-  search: AccountSearch,
+  { nameWords, phonePart, platePart }: AccountSearch,
   limit: number,
 ): Promise<string[]> {
+  // One condition per word, because LIKE ALL cannot use the trigram index.
+  const wordConditions = nameWords.map(
+    (_word, index) => `search_name LIKE '%' || to_search_text($${index + 5}) || '%'`,
+  );
   const { rows } = await database.query<{ id: string }>(
-    `SELECT users.id FROM users LEFT JOIN vehicles ON driver_id = users.id
-     WHERE name IS NOT NULL AND (
-       strpos(phone, $2) > 0 OR strpos(plate, $3) > 0 OR (
-         cardinality($1::text[]) > 0 AND lower(unaccent(name)) LIKE ALL (
-           ARRAY(SELECT '%' || lower(unaccent(word)) || '%' FROM unnest($1) AS word))))
-     ORDER BY similarity(unaccent(name), unaccent(array_to_string($1, ' '))) DESC, name, users.id
-     LIMIT $4`,
-    [search.nameWords, search.phonePart, search.platePart, limit],
+    `SELECT id FROM users WHERE name IS NOT NULL AND id = ANY (ARRAY(
+       (SELECT id FROM users WHERE search_name LIKE to_search_text($1) || '%'
+        ORDER BY search_name LIMIT $4)
+       UNION (SELECT id FROM users WHERE ${wordConditions.join(' AND ') || 'false'}
+        LIMIT ${MAX_CANDIDATE_COUNT})
+       UNION (SELECT id FROM users WHERE phone LIKE '%' || $2 || '%' LIMIT ${MAX_CANDIDATE_COUNT})
+       UNION SELECT driver_id FROM vehicles WHERE strpos(plate, $3) > 0))
+     ORDER BY similarity(search_name, to_search_text($1)) DESC, name, id LIMIT $4`,
+    [nameWords.join(' ') || null, phonePart, platePart, limit, ...nameWords],
   );
   return rows.map((row) => row.id);
 }

@@ -45,7 +45,8 @@ export async function findPendingErasure(
   return rows[0];
 }
 
-const IN_USER_RIDES = `IN (SELECT id FROM ${USER_RIDES})`;
+// With a plain IN, the planner scans every stored sample and message.
+const IN_USER_RIDES = `= ANY (ARRAY(SELECT id FROM ${USER_RIDES}))`;
 
 // In each statement $1 is the user's id.
 const ERASURE_STATEMENTS = [

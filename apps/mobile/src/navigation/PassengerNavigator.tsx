@@ -7,12 +7,13 @@ import { PassengerHomeScreen } from '../screens/passenger/PassengerHomeScreen';
 import { PinPickerScreen } from '../screens/passenger/PinPickerScreen';
 import { QuoteScreen } from '../screens/passenger/QuoteScreen';
 import { ChatScreen } from '../screens/ride/ChatScreen';
+import { renderEmergencyLayout } from '../screens/ride/EmergencyProvider';
 import { SCREEN_OPTIONS, Stack } from './stack';
 
 export function PassengerNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Home" component={PassengerHomeScreen} />
+      <Stack.Screen name="Home" component={PassengerHomeScreen} layout={renderEmergencyLayout} />
       <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
       <Stack.Screen name="PinPicker" component={PinPickerScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />

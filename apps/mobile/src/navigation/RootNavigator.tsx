@@ -5,7 +5,6 @@ import { useAppState } from '../hooks/useAppState';
 import { useRefusalToast } from '../hooks/useRefusalToast';
 import { UserContext } from '../hooks/UserContext';
 import { StartupScreen } from '../screens/common/StartupScreen';
-import { EmergencyProvider } from '../screens/ride/EmergencyProvider';
 import type { AppState } from '../store/appStore';
 import { selectRide } from '../store/rideSelectors';
 import { colors } from '../themes';
@@ -56,9 +55,7 @@ export function RootNavigator() {
           {/* The key removes the open overlays in the same render as their user. */}
           <OverlayHost key={navigatorName}>
             <DrawerProvider>
-              <EmergencyProvider>
-                <Navigator />
-              </EmergencyProvider>
+              <Navigator />
               {role && <NotificationTapHandler role={role} />}
             </DrawerProvider>
           </OverlayHost>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { isRefusal } from '../../api/apiError';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -13,13 +13,19 @@ import { useUserCity } from '../../hooks/useUserCity';
 import { RouteMap } from '../../map/RouteMap';
 import type { ScreenProps } from '../../navigation/types';
 import { selectHasActiveRide } from '../../store/rideSelectors';
+import { sizes } from '../../themes';
 import { QuoteSheet } from './QuoteSheet';
 import { useQuote } from './useQuote';
+
+const MIN_LABELLED_MAP_HEIGHT = 200;
 
 export function QuoteScreen({ navigation, route: { params: draft } }: ScreenProps<'Quote'>) {
   const { t } = useTranslation();
   const city = useUserCity();
   const { insets, setSheetHeight } = useMapInsets();
+  // On a small phone the route needs the whole map, so it passes beside the back button.
+  const isMapSmall =
+    useWindowDimensions().height - insets.top - insets.bottom < MIN_LABELLED_MAP_HEIGHT;
   const { quote, error, reloadQuote, canRequest, requestRide } = useQuote(draft);
   const hasActiveRide = useAppState(selectHasActiveRide);
   const changeAddresses = () => navigation.popTo('AddressSearch', draft);
@@ -48,8 +54,8 @@ export function QuoteScreen({ navigation, route: { params: draft } }: ScreenProp
       <RouteMap
         {...draft}
         polyline={quote?.polyline}
-        destinationLabel={draft.destination.label}
-        insets={insets}
+        destinationLabel={isMapSmall ? undefined : draft.destination.label}
+        insets={isMapSmall ? { ...insets, top: insets.top - sizes.topBar } : insets}
       />
       <TopBar variant="floating" />
       {quote ? (

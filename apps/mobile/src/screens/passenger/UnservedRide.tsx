@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
 import { MapSheet } from '../../components/MapSheet';
-import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { TopBar } from '../../components/TopBar';
 import { useAppClient } from '../../hooks/AppClientContext';
 import { useMapInsets } from '../../hooks/useMapInsets';
@@ -50,11 +52,12 @@ export function UnservedRide({ ride, ...endpoints }: RequestedRideProps) {
       />
       <MapSheet footer={footer} onHeightChange={setSheetHeight}>
         {ride.status === 'no_driver' ? (
-          <Notice
-            icon="car-off"
-            title={t('passenger.unserved.noDriver')}
-            message={t('ride.ended.noCharge')}
-          />
+          <Row>
+            <IconTile icon="car-off" tone="warning" size={52} />
+            <AppText variant="titleLarge" role="alert" style={styles.title}>
+              {t('passenger.unserved.noDriver')}
+            </AppText>
+          </Row>
         ) : (
           <RideEndedNotice ride={ride} />
         )}
@@ -63,3 +66,5 @@ export function UnservedRide({ ride, ...endpoints }: RequestedRideProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

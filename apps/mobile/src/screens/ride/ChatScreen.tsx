@@ -13,6 +13,7 @@ import { useUser } from '../../hooks/UserContext';
 import type { ScreenProps } from '../../navigation/types';
 import { listChatMessages } from '../../store/chatSelectors';
 import { selectRide } from '../../store/rideSelectors';
+import { getOtherParty } from '../history/endedRide';
 import { ChatComposer } from './ChatComposer';
 import { MessageList } from './MessageList';
 
@@ -26,7 +27,7 @@ function CurrentChat() {
   const role = useUser().role === 'driver' ? 'driver' : 'passenger';
   const ride = useAppState(selectRide);
   const messages = useChat();
-  const otherParty = role === 'driver' ? ride?.passenger : ride?.driver;
+  const otherParty = ride && getOtherParty(ride, role);
   const isOpen = ride !== null && getCurrentLeg(ride.status) !== null;
   const lastMessage = messages.at(-1);
   useAnnouncement(lastMessage?.isOwn ? null : lastMessage?.text);

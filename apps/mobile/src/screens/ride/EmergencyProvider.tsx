@@ -6,8 +6,7 @@ export const OpenEmergencySheetContext = createContext<(ride: Ride) => void>(() 
   throw new Error('EmergencyButton must be inside EmergencyProvider');
 });
 
-/** Holds the sheet above the screens, so that the other party cannot close it by ending the ride. */
-export function EmergencyProvider({ children }: { children: ReactNode }) {
+function EmergencyProvider({ children }: { children: ReactNode }) {
   const [ride, setRide] = useState<Ride | null>(null);
   return (
     <OpenEmergencySheetContext value={setRide}>
@@ -15,4 +14,9 @@ export function EmergencyProvider({ children }: { children: ReactNode }) {
       {ride && <EmergencySheet ride={ride} onClose={() => setRide(null)} />}
     </OpenEmergencySheetContext>
   );
+}
+
+/** The layout of `Home`. It keeps the sheet open when the other party ends the ride. */
+export function renderEmergencyLayout({ children }: { children: ReactNode }) {
+  return <EmergencyProvider>{children}</EmergencyProvider>;
 }

@@ -110,6 +110,20 @@ describe('choice of driver', () => {
     expect(await fetchOffer(driver)).toBeNull();
   });
 
+  it('skips a driver of another city', async () => {
+    const server = await startTestServer();
+    const driver = await createDriver(server);
+    await server.context.pool.query(`
+      WITH city AS (
+        INSERT INTO cities (name, state, center_lat, center_lng, radius_km, time_zone)
+        VALUES ('Vizinha', 'GO', -17.9, -50.9, 20, 'America/Sao_Paulo') RETURNING id)
+      UPDATE users SET city_id = city.id FROM city`);
+
+    await startSearch(server);
+
+    expect(await fetchOffer(driver)).toBeNull();
+  });
+
   it.each([
     { stage: 'accepted', hasOffer: false },
     { stage: 'completed', hasOffer: false },

@@ -14,7 +14,7 @@ import {
 } from './nearbyDrivers';
 
 const MAX_OFFER_COUNT = 5;
-// Bounds the routing matrix. A driver behind this many others in a straight line is not the fastest.
+// Bounds the routing matrix. The fastest driver is rarely further down the straight-line order.
 const MAX_RANKED_DRIVER_COUNT = 15;
 
 type OfferAttempt =

@@ -35,4 +35,21 @@ describe('searching accounts', () => {
   it.each(['joao silva', '%', '_', '\\', "' OR 1=1 --"])('finds nobody by "%s"', async (text) => {
     expect(await searchNames(text)).toEqual([]);
   });
+
+  it('puts the exact name first among hundreds that contain it', async () => {
+    const server = await startTestServer();
+    await queryRows(
+      server,
+      `INSERT INTO users (phone, name, role, city_id, created_at)
+       SELECT '+5562900000' || number, 'Ana Maria', 'passenger', cities.id, now()
+       FROM cities, generate_series(100, 499) AS number`,
+    );
+    const passenger = await createPassenger(server, { name: 'Maria' });
+
+    const { body } = await callApi(await createOperator(server), apiRoutes.searchAccounts, {
+      query: { text: 'maria' },
+    });
+
+    expect(body[0]?.user.id).toBe(passenger.id);
+  });
 });

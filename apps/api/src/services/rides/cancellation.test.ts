@@ -134,7 +134,7 @@ describe("passenger's cancellation", () => {
   });
 
   it.each(['arrive', 'start', 'finish', 'confirmPayment'] as const)(
-    'fault case 24: stands, and refuses a queued %s for good',
+    'fault case 24: stands, and refuses a queued %s with a non-retryable code',
     async (type) => {
       const server = await startTestServer();
       const { passenger, driver, ride } = await createRide(server, 'accepted');

@@ -1,4 +1,4 @@
-import { memoize, sortBy, sumBy } from 'es-toolkit';
+import { memoize, orderBy, sumBy } from 'es-toolkit';
 import type { QueryReading } from './addressQuery';
 import type { Term } from './addressTerms';
 import { GENERIC_WORDS } from './addressVocabulary';
@@ -7,7 +7,7 @@ import { getTermSimilarity } from './termSimilarity';
 
 const GENERIC_WORD_WEIGHT = 0.25;
 const MIN_QUERY_COVERAGE = 0.55;
-const MAX_CANDIDATE_COUNT = 2_000;
+const MAX_CANDIDATE_COUNT = 1_000;
 // People skip words of a name, but without its letter or number "Rua 15-A" is another street.
 const CODE = /^(\d+|[a-z])$/;
 
@@ -102,6 +102,8 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
   const queryCoverage = matchedQueryWeight / sumBy(typedTerms, (typed) => typed.weight);
   if (queryCoverage < MIN_QUERY_COVERAGE) return 0;
   const startIndex = name.findIndex((term) => !GENERIC_WORDS.has(term.canonical));
+  // A street's name often starts with a title that nobody types, such as "Doutor".
+  const hasNameStart = candidate.entry.kind === 'street' || usedIndexes.includes(startIndex);
   const omitsCode = name.some(
     (term, index) => CODE.test(term.canonical) && !usedIndexes.includes(index),
   );
@@ -111,7 +113,7 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
   return (
     queryCoverage +
     (SCORE_WEIGHTS.nameCoverage * matchedNameWeight) / sumBy(name, getTermWeight) +
-    SCORE_WEIGHTS.nameStart * Number(usedIndexes.includes(startIndex)) +
+    SCORE_WEIGHTS.nameStart * Number(hasNameStart) +
     SCORE_WEIGHTS.termOrder * Number(isInOrder) +
     SCORE_WEIGHTS.omittedCode * Number(omitsCode) +
     SCORE_WEIGHTS.alias * Number(name !== candidate.names[0])
@@ -120,10 +122,13 @@ function scoreName(typedTerms: TypedTerm[], candidate: IndexedEntry, name: Index
 
 /** Returns the entries that have a typed term, leaving out the terms that too many entries have. */
 function listCandidates(typedTerms: TypedTerm[]): Set<IndexedEntry> {
+  const orderedTerms = orderBy(typedTerms, ['weight', 'entryCount'], ['desc', 'asc']);
   const candidates = new Set<IndexedEntry>();
-  for (const { selectingTerms, entryCount } of sortBy(typedTerms, ['entryCount'])) {
-    if (candidates.size > 0 && candidates.size + entryCount > MAX_CANDIDATE_COUNT) break;
-    for (const term of selectingTerms) term.entries.forEach((entry) => candidates.add(entry));
+  for (const { selectingTerms, entryCount, weight } of orderedTerms) {
+    const isBroad = weight < 1 || candidates.size + entryCount > MAX_CANDIDATE_COUNT;
+    if (isBroad && candidates.size > 0) continue;
+    for (const term of selectingTerms)
+      term.entries.slice(0, MAX_CANDIDATE_COUNT).forEach((entry) => candidates.add(entry));
   }
   return candidates;
 }

@@ -1,10 +1,11 @@
-import { memoize } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import type { AddressEntry } from '../../database/repositories/addresses';
 import { parseTerms, type Term } from './addressTerms';
 import { GENERIC_WORDS } from './addressVocabulary';
 
 /** A distinct term of the city, with the entries that have it in a name or a keyword. */
 export interface IndexedTerm extends Term {
+  /** The most important first. */
   entries: IndexedEntry[];
 }
 
@@ -33,7 +34,10 @@ export function createSearchIndex(entries: AddressEntry[], cityName: string): Se
     }),
   );
 
-  for (const [entryIndex, entry] of entries.entries()) {
+  for (const [entryIndex, entry] of sortBy(
+    [...entries.entries()],
+    [([, { importance }]) => -importance],
+  )) {
     const names = [entry.label, ...entry.aliases].map(indexText).filter((name) => name.length > 0);
     const keywords = indexText(entry.keywords);
     const detail = indexText(entry.detail).filter((term) => !GENERIC_WORDS.has(term.canonical));

@@ -5,8 +5,8 @@ import type { EntryMatch } from './entryMatching';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_SCORE_GAP = 0.3;
-const EXACT_HOUSE_NUMBER_BONUS = 0.12;
-const NEARBY_HOUSE_NUMBER_BONUS = 0.1;
+const EXACT_HOUSE_NUMBER_BONUS = 0.15;
+const NEARBY_HOUSE_NUMBER_BONUS = 0.13;
 // Brazilian house numbers count metres along the street, with odd and even on opposite sides.
 const NEARBY_HOUSE_NUMBER_GAP = 100;
 const OPPOSITE_SIDE_GAP = 20;

@@ -20,11 +20,19 @@ function isTransposition(typed: string, word: string): boolean {
   return word.slice(index) === swappedPair + typed.slice(index + 2);
 }
 
+/** One typo leaves one of the first two letters among the first two. */
+function hasCommonStart(typed: string, word: string): boolean {
+  const first = typed.charCodeAt(0);
+  const second = typed.charCodeAt(typed.length > 1 ? 1 : 0);
+  const wordFirst = word.charCodeAt(0);
+  const wordSecond = word.charCodeAt(word.length > 1 ? 1 : 0);
+  return (
+    first === wordFirst || first === wordSecond || second === wordFirst || second === wordSecond
+  );
+}
+
 function getTypoSimilarity(typed: string, word: string): number {
-  // One typo leaves one of the first two letters among the first two. This rejects most words fast.
-  const hasCommonStart =
-    typed[0] === word[0] || typed[1] === word[1] || typed[0] === word[1] || typed[1] === word[0];
-  if (typed.length < MIN_LENGTH_FOR_ONE_TYPO || !hasCommonStart || isNumeral(typed)) return 0;
+  if (typed.length < MIN_LENGTH_FOR_ONE_TYPO || isNumeral(typed)) return 0;
 
   const editCount = distance(typed, word);
   if (editCount === 1 || (editCount === 2 && isTransposition(typed, word)))
@@ -40,6 +48,8 @@ function getTypoSimilarity(typed: string, word: string): number {
 /** Returns how likely it is, from 0 to 1, that someone who types `typed` means `term`. */
 export function getTermSimilarity(typed: Term, term: Term): number {
   if (typed.canonical === term.canonical) return 1;
+  // This rejects most of a city's words before any costly comparison.
+  if (!hasCommonStart(typed.text, term.text)) return 0;
   if (!term.text.startsWith(typed.text) && !term.canonical.startsWith(typed.text)) {
     return getTypoSimilarity(typed.text, term.text);
   }

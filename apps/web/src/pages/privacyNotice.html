@@ -95,8 +95,8 @@
             avisada.
           </li>
           <li>
-            <strong>Nossa equipe.</strong> Vê cadastros, documentos, corridas, alertas e avaliações
-            individuais, para aprovar motoristas e tratar ocorrências.
+            <strong>Nossa equipe.</strong> Vê cadastros, documentos, corridas, mensagens, alertas e
+            avaliações individuais, para aprovar motoristas e tratar ocorrências.
           </li>
           <li>
             <strong>O serviço de envio de SMS.</strong> Recebe o número de destino e o texto dos

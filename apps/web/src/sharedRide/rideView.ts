@@ -2,6 +2,7 @@ import {
   estimateRemainingS,
   getConnectionState,
   getDisplayedMinutes,
+  getRouteProgress,
   isPositionUnknown,
   isRideActive,
   type ConnectionState,
@@ -41,12 +42,6 @@ function formatTitle(ride: LiveSharedRide, texts: SharedRideTexts): string {
   if (ride.status === 'accepted') return texts.formatOnTheWay(driverName);
   if (ride.status === 'driver_arrived') return texts.formatArrived(driverName);
   return ride.status === 'requested' ? texts.searching : texts.inProgress;
-}
-
-function getRouteProgress({ route, tracking }: LiveSharedRide) {
-  if (!route?.lengthM || tracking?.routeId !== route.id || tracking.offsetM === null) return null;
-  const offsetM = Math.min(tracking.offsetM, route.lengthM);
-  return { remainingM: route.lengthM - offsetM, share: offsetM / route.lengthM };
 }
 
 function formatEstimate(
@@ -109,6 +104,6 @@ export function createRideView(
         : formatEstimate(ride, remainingS, viewer),
     ageLabel,
     minutes: remainingS === null ? null : getDisplayedMinutes(remainingS, previousMinutes),
-    progress: getRouteProgress(ride)?.share ?? null,
+    progress: getRouteProgress(ride)?.fraction ?? null,
   };
 }

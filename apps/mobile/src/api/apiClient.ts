@@ -26,7 +26,7 @@ export function createApiClient(http: HttpClient, tokens: TokenManager) {
   ): Promise<RouteResponse<Route>> {
     if (route.access === 'public') return http.sendRequest(route, input, config);
     const sendWithToken = (token: string) => {
-      const headers = { ...config.headers, Authorization: `Bearer ${token}` };
+      const headers = { Authorization: `Bearer ${token}` };
       return http.sendRequest(route, input, { ...config, headers });
     };
 
@@ -48,8 +48,6 @@ export function createApiClient(http: HttpClient, tokens: TokenManager) {
     data.append('photo', image.formDataPart);
     const config: AxiosRequestConfig = {
       data,
-      // Without this header Axios sends a URL-encoded type, which Android's HTTP client refuses.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
     };

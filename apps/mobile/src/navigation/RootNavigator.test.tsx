@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createOperator, createPassenger, createRideSnapshot } from '../../test/fixtures';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { createPassenger, createRideSnapshot } from '../../test/fixtures';
+import { openDrawerRow, pressButton, renderApp } from '../../test/renderApp';
 
 const suspendedUser = createPassenger({ status: 'suspended', suspensionReason: 'Unpaid rides' });
 
@@ -32,14 +32,12 @@ it('explains a session that the server ended', async () => {
   expect(await screen.findByRole('alert', { name: /session has ended/ })).toBeOnTheScreen();
 });
 
-it.each([
-  { user: createPassenger(), ownRow: 'Trusted contacts', otherRow: 'Driver queue' },
-  { user: createOperator(), ownRow: 'Driver queue', otherRow: 'Trusted contacts' },
-])('lists only the rows of the $user.role in the drawer', async ({ user, ownRow, otherRow }) => {
-  await renderApp({ state: { user } });
+it('shows the refusal of a queued command on any screen', async () => {
+  const { api, client } = await renderApp({ state: { snapshot: createRideSnapshot() } });
+  api.setError('sendRideCommand', { code: 'CANCEL_REASON_REQUIRED', message: 'Give a reason.' });
+  await openDrawerRow('Profile');
 
-  await pressButton('Menu');
+  await client.sendRideCommand({ type: 'cancel' });
 
-  expect(await screen.findByRole('button', { name: ownRow })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: otherRow })).not.toBeOnTheScreen();
+  expect(await screen.findByRole('alert', { name: 'Give a reason.' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { createQuote, createRideSnapshot } from '../../test/fixtures';
-import { startClient, startDriverClient } from '../../test/startClient';
+import { createNextReading, startClient, startDriverClient } from '../../test/startClient';
 import { selectRide } from '../store/rideSelectors';
 
 it('repeats a failed request with the same client id', async () => {
@@ -25,6 +25,22 @@ it('sends one command for a double tap', async () => {
 
   expect(api.getCalls('sendRideCommand')).toHaveLength(1);
 });
+
+it.each([{ type: 'finish' }, { type: 'cancel', reason: 'unsafe' }] as const)(
+  'holds $type back while an earlier sample is unacknowledged',
+  async (action) => {
+    const snapshot = createRideSnapshot({ status: 'in_progress' });
+    const { api, client, services } = await startDriverClient({ online: true }, { snapshot });
+    api.setError('driver:location', { code: 'INTERNAL_ERROR', message: 'Try again' });
+    await services.location.emitTaskSamples([createNextReading(services)]);
+    services.clock.advanceTime(1_000);
+
+    await client.sendRideCommand(action);
+    await client.reconnect();
+
+    expect(api.getCalls('sendRideCommand')).toEqual([]);
+  },
+);
 
 it('brings a dismissed ride back when its cancellation is refused', async () => {
   const snapshot = createRideSnapshot({ status: 'driver_arrived' });

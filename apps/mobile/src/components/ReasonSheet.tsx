@@ -27,6 +27,7 @@ interface ReasonSheetProps<Reason extends string> {
   /** The value `other` asks for a comment. */
   reasons: readonly RadioOption<Reason>[];
   submitLabel: string;
+  submitVariant?: 'danger' | 'primary';
   /** If a returned promise rejects, the sheet stays open and a toast shows the error. */
   onSubmit: (selection: SelectedReason<Reason>) => unknown;
   /** Called on dismissal, and after `onSubmit` succeeds. */
@@ -38,6 +39,7 @@ export function ReasonSheet<Reason extends string>({
   message,
   reasons,
   submitLabel,
+  submitVariant = 'danger',
   onSubmit,
   onClose,
 }: ReasonSheetProps<Reason>) {
@@ -68,7 +70,7 @@ export function ReasonSheet<Reason extends string>({
       footer={
         <Button
           label={submitLabel}
-          variant="danger"
+          variant={submitVariant}
           isDisabled={!selectedOption}
           onPress={() => selectedOption && submitOption(selectedOption)}
         />

@@ -1,13 +1,11 @@
 import { apiRoutes, type Address } from '@pertinho/shared';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { useApiQuery } from '../../hooks/apiHooks';
-
-const DEBOUNCE_DELAY_MS = 250;
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 
 const KIND_ICONS = {
   houseNumber: 'home-outline',
@@ -15,15 +13,6 @@ const KIND_ICONS = {
   neighbourhood: 'home-group',
   pointOfInterest: 'map-marker-outline',
 } as const;
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
 
 export function AddressResults({
   text,

@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+export function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}

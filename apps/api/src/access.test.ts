@@ -1,7 +1,6 @@
 import { clientEvents, type ErrorCode } from '@pertinho/shared';
 import type { Router } from 'express';
-import { beforeAll, describe, expect, it } from 'vitest';
-import { buildWebPages } from '../../web/buildWebPages';
+import { describe, expect, it } from 'vitest';
 import { queryRows } from '../test/accountFlows';
 import { startTestServer, type TestServer } from '../test/testServer';
 import {
@@ -161,8 +160,6 @@ function listMountedRoutes(router: Router): string[] {
 }
 
 describe('access control', () => {
-  beforeAll(buildWebPages);
-
   it('has a row for every mounted route and socket event', async () => {
     const { context } = await startTestServer();
 

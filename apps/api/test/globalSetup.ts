@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import type { TestProject } from 'vitest/node';
+import { buildWebPages } from '../../web/buildWebPages';
 import { migrateDatabase } from '../src/database/migrate';
 import { importTestCity } from './testCity';
 import { createTemporaryDatabase, dropTemporaryDatabases } from './testDatabases';
@@ -15,8 +16,9 @@ declare module 'vitest' {
   }
 }
 
-/** Builds the migrated database, with the test city in it, that each test file copies. */
-export default async function createTemplateDatabase(project: TestProject) {
+/** Builds the web pages, and the migrated database with the test city that each test file copies. */
+export default async function prepareTestData(project: TestProject) {
+  await buildWebPages();
   const template = await createTemporaryDatabase('pertinho_test');
   const tilesDirectory = await mkdtemp(join(tmpdir(), 'pertinho-tiles-'));
   const removeTestData = async () => {

@@ -1,6 +1,5 @@
 import { PAGE_PATHS } from '@pertinho/shared';
-import { beforeAll, expect, it } from 'vitest';
-import { buildWebPages } from '../../../web/buildWebPages';
+import { expect, it } from 'vitest';
 import { startTestServer } from '../../test/testServer';
 
 const SHARE_PATH = `${PAGE_PATHS.sharedRide}/token`;
@@ -11,8 +10,6 @@ async function fetchPage(path: string, environment?: Record<string, string>) {
   const response = await fetch(url + path);
   return { url, headers: Object.fromEntries(response.headers), html: await response.text() };
 }
-
-beforeAll(buildWebPages);
 
 it.each(ALL_PATHS)('serves every file that %s refers to', async (path) => {
   const { url, html } = await fetchPage(path);

@@ -12,7 +12,7 @@ import {
 } from './mapFeatures';
 import type { MapCamera, MapLabel } from './mapRenderer';
 
-interface MapPin {
+export interface MapPin {
   variant: DotVariant;
   position: Position;
   label?: string;

@@ -1,8 +1,10 @@
+import { chunk } from 'es-toolkit';
 import type { Database } from '../pool';
+
+const TRACE_BATCH_RIDE_COUNT = 100;
 
 // In each statement $1 is the cutoff: data older than it is removed.
 const PURGE_STATEMENTS = {
-  traces: 'DELETE FROM location_samples WHERE sampled_at < $1',
   paths: `
     UPDATE rides SET path_polyline = NULL, quoted_polyline = NULL
     WHERE ended_at < $1 AND (path_polyline IS NOT NULL OR quoted_polyline IS NOT NULL)`,
@@ -30,7 +32,25 @@ const PURGE_STATEMENTS = {
   rateLimits: 'DELETE FROM rate_limits WHERE expire < to_epoch_ms($1)',
 };
 
-export type RetainedData = keyof typeof PURGE_STATEMENTS;
+export type RetainedData = 'traces' | keyof typeof PURGE_STATEMENTS;
+
+// Traces are most of the database. Short transactions keep their progress across a restart and do
+// not hold back vacuum. Batches go by ride because the table's only index starts with ride_id.
+async function purgeTraces(database: Database, cutoff: Date): Promise<number> {
+  const { rows } = await database.query<{ rideId: string }>(
+    'SELECT DISTINCT ride_id AS "rideId" FROM location_samples WHERE sampled_at < $1',
+    [cutoff],
+  );
+  let deletedCount = 0;
+  for (const batch of chunk(rows, TRACE_BATCH_RIDE_COUNT)) {
+    const { rowCount } = await database.query(
+      'DELETE FROM location_samples WHERE ride_id = ANY($1) AND sampled_at < $2',
+      [batch.map(({ rideId }) => rideId), cutoff],
+    );
+    deletedCount += rowCount ?? 0;
+  }
+  return deletedCount;
+}
 
 /** Returns the number of rows deleted or cleared. */
 export async function purgeData(
@@ -38,6 +58,8 @@ export async function purgeData(
   data: RetainedData,
   cutoffMs: number,
 ): Promise<number> {
-  const { rowCount } = await database.query(PURGE_STATEMENTS[data], [new Date(cutoffMs)]);
+  const cutoff = new Date(cutoffMs);
+  if (data === 'traces') return purgeTraces(database, cutoff);
+  const { rowCount } = await database.query(PURGE_STATEMENTS[data], [cutoff]);
   return rowCount ?? 0;
 }

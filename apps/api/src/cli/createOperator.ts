@@ -1,4 +1,5 @@
 import { formatPhone } from '@pertinho/shared';
+import { assertDatabaseMigrated } from '../database/migrate';
 import { createOperatorAccount } from '../services/accounts/operatorAccounts';
 import { runCommand } from './runCommand';
 
@@ -9,7 +10,8 @@ if (phone === undefined || name === undefined || extraArguments.length > 0) {
   console.error('Example: npm run operator:create -- "(64) 99999-0000" "Ana Lima"');
   process.exitCode = 1;
 } else {
-  await runCommand(async (pool) => {
+  await runCommand(async (pool, config) => {
+    await assertDatabaseMigrated(config.DATABASE_URL);
     const operator = await createOperatorAccount(pool, { phone, name });
     console.log(`Operator ${operator.name}, ${formatPhone(operator.phone)}: ${operator.status}.`);
   });

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { assertDatabaseMigrated } from '../database/migrate';
 import { importCity } from '../services/cityImport/importCity';
 import { runCommand } from './runCommand';
 
@@ -11,6 +12,7 @@ if (!cityDirectory || cityDirectory.startsWith('-') || extraArguments.length > 0
 }
 
 await runCommand(async (pool, config) => {
+  await assertDatabaseMigrated(config.DATABASE_URL);
   const summary = await importCity({
     pool,
     tilesDirectory: config.TILES_DIRECTORY,

@@ -5,6 +5,21 @@ const MIN_SECRET_DISTINCT_CHARACTER_COUNT = 10;
 
 const countSchema = z.coerce.number().int().min(0);
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+// Express would read a hop count such as "1" as the address 0.0.0.1, and so trust no proxy.
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+    'must be a comma-separated list of IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+  );
+
 /** The variables that the administration commands need. */
 export const storageConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -17,7 +32,7 @@ export const configSchema = storageConfigSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: countSchema.max(65_535).default(4000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: proxyListSchema.default('loopback'),
   CORS_ORIGIN: z.string().optional(),
   TOKEN_SECRET: z
     .string()

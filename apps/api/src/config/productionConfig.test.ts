@@ -15,6 +15,14 @@ describe('loadProductionConfig', () => {
     expect(loadProductionConfig(environment).PUBLIC_URL).toBe('https://api.example.com');
   });
 
+  it('accepts several trusted proxies', () => {
+    const TRUSTED_PROXIES = 'loopback, 10.0.0.0/8,2001:db8::1';
+
+    const config = loadProductionConfig({ ...environment, TRUSTED_PROXIES });
+
+    expect(config.TRUSTED_PROXIES).toBe(TRUSTED_PROXIES);
+  });
+
   it.each(Object.keys(environment))('names %s when the environment is empty', (name) => {
     expect(() => loadProductionConfig({})).toThrow(`${name}: is required`);
   });
@@ -24,6 +32,8 @@ describe('loadProductionConfig', () => {
     ['TOKEN_SECRET', 'a'.repeat(64)],
     ['PUBLIC_URL', 'http://api.example.com'],
     ['PORT', 'http'],
+    ['TRUSTED_PROXIES', '1'],
+    ['TRUSTED_PROXIES', 'loopback, nginx'],
     ['SMS_URL', 'https://sms.example.com/send?to={phone}'],
     ['SMS_URL', 'https://user:password@sms.example.com/send?to={phone}&text={text}'],
     ['SMS_HEADERS', 'Authorization: Bearer key'],

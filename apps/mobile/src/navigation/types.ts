@@ -1,4 +1,11 @@
-import type { PartyRole } from '@pertinho/shared';
+import type {
+  Category,
+  City,
+  DriverProfile,
+  FareRule,
+  PartyRole,
+  PhotoKind,
+} from '@pertinho/shared';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BookingDraft, PinPickerParams } from '../screens/passenger/bookingDraft';
 
@@ -35,10 +42,15 @@ type DriverParamList = {
 
 type OperatorParamList = {
   Alerts: undefined;
+  AlertDetails: { alertId: string };
   ActiveRides: undefined;
+  RideReview: { rideId: string };
   Drivers: undefined;
+  DriverPhotos: { name: string; profile: DriverProfile; kind: PhotoKind };
   Fares: undefined;
+  FareRule: { city: City; category: Category; rule: FareRule | undefined };
   Accounts: undefined;
+  Account: { userId: string };
 };
 
 export type RootStackParamList = AuthParamList &

@@ -2,7 +2,6 @@ import { apiRoutes, canRateRide, type Ride, type RideDetails } from '@pertinho/s
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -18,13 +17,13 @@ import { formatPartyName, formatVehicle } from '../../formatting/names';
 import { useApiQuery } from '../../hooks/apiHooks';
 import { useAppClient } from '../../hooks/AppClientContext';
 import { useUser } from '../../hooks/UserContext';
-import { RouteMap } from '../../map/RouteMap';
 import type { ScreenProps } from '../../navigation/types';
 import { RideEndedNotice } from '../ride/RideEndedNotice';
 import { getOtherParty } from './endedRide';
 import { OwnRatingPill } from './OwnRatingPill';
 import { PaymentDetails } from './PaymentDetails';
 import { RatingSheet } from './RatingSheet';
+import { RidePathCard } from './RidePathCard';
 import { RideRouteCard } from './RideRouteCard';
 
 function PartyRow({ ride }: { ride: Ride }) {
@@ -51,20 +50,10 @@ function PartyRow({ ride }: { ride: Ride }) {
 function DetailCards({ ride, ownRating, pathPolyline }: RideDetails) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { pickup, destination } = ride;
 
   return (
     <>
-      {pickup && destination && (
-        <Card style={styles.map}>
-          <RouteMap
-            pickup={pickup}
-            destination={destination}
-            polyline={pathPolyline}
-            isInteractive={false}
-          />
-        </Card>
-      )}
+      <RidePathCard ride={ride} pathPolyline={pathPolyline} />
       <RideRouteCard ride={ride} header={<PartyRow ride={ride} />} />
       {ride.status === 'completed' ? (
         <PaymentDetails ride={ride} />
@@ -123,5 +112,3 @@ export function RideDetailsScreen({ route: { params } }: ScreenProps<'RideDetail
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 190, overflow: 'hidden' } });

@@ -1,0 +1,9 @@
+import type { Alert } from '@pertinho/shared';
+import { formatPartyName } from '../../../formatting/names';
+import { i18n } from '../../../translations';
+
+/** Returns who did what, such as "Mariana pediu socorro". */
+export function formatAlertSummary({ kind, ride, raisedBy, rating }: Alert): string {
+  const name = formatPartyName(ride[raisedBy]?.name ?? null);
+  return i18n.t(`operator.alerts.summary.${kind}`, { name, stars: rating?.stars });
+}

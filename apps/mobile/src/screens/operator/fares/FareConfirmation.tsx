@@ -1,0 +1,78 @@
+import { formatCents, type FareRule } from '@pertinho/shared';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { spacing } from '../../../themes';
+import {
+  calculateSampleFareCents,
+  formatSampleTrip,
+  isFareUnusual,
+  SAMPLE_TRIPS,
+} from './sampleFares';
+
+interface FareConfirmationProps {
+  cityName: string;
+  rule: FareRule;
+  previousRule: FareRule | undefined;
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Shows what passengers would pay under `rule` before it is saved. */
+export function FareConfirmation({
+  cityName,
+  rule,
+  previousRule,
+  ...dialogProps
+}: FareConfirmationProps) {
+  const { t } = useTranslation();
+  const isUnusual = isFareUnusual(rule, previousRule);
+  const category = t(`common.category.${rule.category}`);
+
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      title={t('operator.fares.confirmTitle')}
+      message={t('operator.fares.confirmMessage', { category, city: cityName })}
+      confirmLabel={t(isUnusual ? 'operator.fares.submitUnusual' : 'operator.fares.submit')}
+      cancelLabel={t('operator.fares.edit')}
+      isDestructive={isUnusual}
+    >
+      {isUnusual && <Notice message={t('operator.fares.unusual')} />}
+      {!rule.active && (
+        <Notice tone="neutral" icon="eye-off-outline" message={t('operator.fares.inactiveHint')} />
+      )}
+      <Card style={styles.samples}>
+        {SAMPLE_TRIPS.map((trip) => {
+          const fareCents = calculateSampleFareCents(rule, trip);
+          const previousFareCents = calculateSampleFareCents(previousRule ?? rule, trip);
+          return (
+            <Row key={trip.distanceM} accessible style={styles.sample}>
+              <AppText variant="label">{formatSampleTrip(trip)}</AppText>
+              <View style={styles.fares}>
+                <AppText variant="figure" color={isUnusual ? 'error' : 'onPrimaryContainer'}>
+                  {formatCents(fareCents)}
+                </AppText>
+                {previousFareCents !== fareCents && (
+                  <AppText variant="mono" color="onSurfaceVariant">
+                    {t('operator.fares.previousFare', { fare: formatCents(previousFareCents) })}
+                  </AppText>
+                )}
+              </View>
+            </Row>
+          );
+        })}
+      </Card>
+    </ConfirmDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  samples: { gap: spacing.small },
+  sample: { flexWrap: 'wrap', rowGap: 0 },
+  fares: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -4,7 +4,9 @@ import { DESTINATION, PICKUP } from '../../../test/fixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
 it('draws the nearby vehicles on the map', async () => {
-  const vehicles = [{ lat: PICKUP.lat, lng: PICKUP.lng, category: 'moto', headingDeg: 90 }];
+  const vehicles = [
+    { lat: PICKUP.lat, lng: PICKUP.lng, category: 'moto' as const, headingDeg: 90 },
+  ];
 
   const { services } = await renderApp({
     setUpApi: (api) => api.setResponse('listNearbyVehicles', vehicles),
@@ -19,19 +21,28 @@ it('lists the recent destinations', async () => {
   expect(await screen.findByRole('button', { name: /Mercado Municipal/ })).toBeOnTheScreen();
 });
 
-it('explains the use of the location before the system prompt', async () => {
+function renderWithoutLocationPermission() {
   const services = createFakeDeviceServices();
   services.location.permission = {
     status: 'undetermined',
     canAskAgain: true,
     isApproximate: false,
   };
-  await renderApp({ services });
+  return renderApp({ services });
+}
+
+it('explains the use of the location before the system prompt', async () => {
+  const { services } = await renderWithoutLocationPermission();
+
   await screen.findByRole('button', { name: 'Continue' });
-  const promptCountBefore = services.location.permissionRequestCount;
+
+  expect(services.location.permissionRequestCount).toBe(0);
+});
+
+it('opens the system prompt after the explanation', async () => {
+  const { services } = await renderWithoutLocationPermission();
 
   await pressButton('Continue');
 
   await waitFor(() => expect(services.location.permissionRequestCount).toBe(1));
-  expect(promptCountBefore).toBe(0);
 });

@@ -1,10 +1,17 @@
+import type { RideStatus, TrackingUpdate } from '@pertinho/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDriver, createRideSnapshot, createTrackingUpdate } from '../../../test/fixtures';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 
 const SHARE_URL = 'https://pertinho.test/s/token';
 
-function renderRide({ status = 'accepted', update = {}, shareUrl = null } = {}) {
+interface RideOptions {
+  status?: RideStatus;
+  update?: Partial<TrackingUpdate>;
+  shareUrl?: string | null;
+}
+
+function renderRide({ status = 'accepted', update = {}, shareUrl = null }: RideOptions = {}) {
   const snapshot = { ...createRideSnapshot({ status }), tracking: createTrackingUpdate(update) };
   return renderApp({ state: { snapshot, shareUrl } });
 }
@@ -49,10 +56,11 @@ describe('the status banner', () => {
   it('keeps the progress of the leg after a reroute', async () => {
     const { api } = await renderRide();
     const { ride, route } = createRideSnapshot();
+    await screen.findByLabelText('3 minutes left');
 
     api.emitEvent('ride:route', {
       rideId: ride.id,
-      route: { ...route, id: 5, lengthM: route.lengthM / 4 },
+      route: { ...route!, id: 5, lengthM: route!.lengthM / 4 },
     });
     api.emitEvent('driver:location', createTrackingUpdate({ routeId: 5, offsetM: 0 }));
 

@@ -57,8 +57,11 @@ it.each([
   ['accepted', 'Carlos is on the way'],
   ['driver_arrived', 'Carlos has arrived'],
   ['in_progress', 'Ride in progress'],
-])('fault case 28: opens on the screen of a ride that is %s', async (status, expectedTitle) => {
-  await renderApp({ state: { snapshot: createRideSnapshot({ status }) } });
+] as const)(
+  'fault case 28: opens on the screen of a ride that is %s',
+  async (status, expectedTitle) => {
+    await renderApp({ state: { snapshot: createRideSnapshot({ status }) } });
 
-  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  },
+);

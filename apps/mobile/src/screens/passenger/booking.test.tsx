@@ -25,7 +25,7 @@ async function renderLocatedHome(accuracyM = 10) {
     ts: Date.now(),
     accuracyM,
   });
-  await waitFor(() => expect(JSON.stringify(app.services.map.features)).toContain('ownPosition'));
+  await waitFor(() => expect(app.services.map.features.points).toHaveLength(1));
   return app;
 }
 
@@ -89,7 +89,7 @@ describe('choosing addresses', () => {
     await pressButton('Drop a pin');
     await screen.findByText('Rua -17');
 
-    services.map.props.onCameraChange({ center: { lat: -17.01, lng: -50 }, zoom: 16 }, true);
+    services.map.panTo({ lat: -17.01, lng: -50 });
     await screen.findByText('Rua -17.01');
     await pressButton('Confirm this place');
 

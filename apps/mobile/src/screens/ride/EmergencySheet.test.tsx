@@ -76,6 +76,6 @@ it('stays open when the driver finishes the ride', async () => {
 
   api.emitEvent('ride:status', createRideSnapshot({ status: 'completed' }));
 
-  await waitFor(() => expect(client.store.getState().snapshot.ride.status).toBe('completed'));
+  await waitFor(() => expect(client.store.getState().snapshot?.ride.status).toBe('completed'));
   expect(await screen.findByRole('button', { name: 'Call 190' })).toBeOnTheScreen();
 });

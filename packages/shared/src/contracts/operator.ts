@@ -175,6 +175,8 @@ export const operatorRoutes = {
     query: pageQuerySchema,
     response: createPageSchema(rideSnapshotSchema.omit({ route: true })).extend({
       activeCount: z.int(),
+      /** When the page was read. The age of each `tracking` is measured from it. */
+      serverTimeMs: z.int(),
     }),
   }),
   getRideReview: defineRoute({

@@ -2,7 +2,7 @@ import type { FareRule } from '@pertinho/shared';
 import type { Database } from '../pool';
 
 /** Exactly one of `userId`, `rideId`, `alertId` and `fareRule` is the subject. */
-interface OperatorDecision {
+export interface OperatorDecision {
   operatorId: string;
   action:
     | 'approveDriver'

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { PAGE_SIZE, apiRoutes } from '@pertinho/shared';
 import { describe, expect, it } from 'vitest';
 import { queryRows, suspendAccount } from '../../../test/accountFlows';
@@ -5,6 +6,7 @@ import { callApi } from '../../../test/apiClient';
 import { createRide } from '../../../test/rideFactories';
 import { startTestServer } from '../../../test/testServer';
 import { createOperator } from '../../../test/userFactories';
+import { endRide } from './rideReviews';
 
 const reason = 'Celular do motorista quebrou';
 
@@ -69,6 +71,26 @@ describe("the operators' rides", () => {
       { operator_id: operator.id, ride_id: params.rideId, reason },
     ]);
   });
+
+  it.each(['cancel', 'finish'] as const)(
+    'rolls back a %s whose decision cannot be recorded',
+    async (action) => {
+      const { server, params } = await createReviewedRide('in_progress');
+      const unknownOperatorId = randomUUID();
+
+      const ending = endRide(server.context, {
+        ...params,
+        operatorId: unknownOperatorId,
+        action,
+        reason,
+      });
+
+      await expect(ending).rejects.toThrow('operator_decisions_operator_id_fkey');
+      expect(await queryRows(server, 'SELECT status FROM rides')).toEqual([
+        { status: 'in_progress' },
+      ]);
+    },
+  );
 
   it('refuses to end a ride that has ended', async () => {
     const { operator, params } = await createReviewedRide('closed');

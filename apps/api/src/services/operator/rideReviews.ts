@@ -1,6 +1,5 @@
 import type { RideReview } from '@pertinho/shared';
 import type { AppContext } from '../../context';
-import { insertOperatorDecision } from '../../database/repositories/operatorDecisions';
 import { findRating } from '../../database/repositories/ratings';
 import {
   countActiveRides,
@@ -9,10 +8,14 @@ import {
 } from '../../database/repositories/rideReviews';
 import { getRide } from '../../database/repositories/rideViews';
 import { loadPage } from '../pagination';
-import { cancelRideBySystem, finishRideByOperator } from '../rides/systemEndings';
+import {
+  cancelRideByOperator,
+  finishRideByOperator,
+  type OperatorEnding,
+} from '../rides/systemEndings';
 
 export async function getActiveRidePage(
-  { pool, tracking }: AppContext,
+  { pool, tracking, clock }: AppContext,
   cursor: string | undefined,
 ) {
   const page = await loadPage(cursor, (range) => listActiveRides(pool, range));
@@ -21,6 +24,7 @@ export async function getActiveRidePage(
     items: snapshots.map(({ route, ...item }) => item),
     nextCursor: page.nextCursor,
     activeCount: await countActiveRides(pool),
+    serverTimeMs: clock.getNowMs(),
   };
 }
 
@@ -40,13 +44,9 @@ export async function getRideReview(
 
 export async function endRide(
   context: AppContext,
-  ending: { operatorId: string; rideId: string; action: 'cancel' | 'finish'; reason: string },
+  { action, ...ending }: OperatorEnding & { action: 'cancel' | 'finish' },
 ): Promise<RideReview> {
-  const { rideId, action, reason } = ending;
-  if (action === 'cancel') await cancelRideBySystem(context, rideId, 'operatorDecision', reason);
-  else await finishRideByOperator(context, rideId);
-
-  const decision = { ...ending, action: `${action}Ride` as const };
-  await insertOperatorDecision(context.pool, decision, context.clock.getNowMs());
-  return getRideReview(context, rideId);
+  if (action === 'cancel') await cancelRideByOperator(context, ending);
+  else await finishRideByOperator(context, ending);
+  return getRideReview(context, ending.rideId);
 }

@@ -11,7 +11,7 @@ import { publishAccountChange } from '../accounts/accountEvents';
 import { assertNotLastOperator } from '../accounts/accountGuards';
 import { withdrawPendingOffer } from '../dispatch/offerWithdrawal';
 import { scheduleErasure } from '../privacy/erasure';
-import { cancelRideBySystem } from '../rides/systemEndings';
+import { cancelRideForSuspension } from '../rides/systemEndings';
 import { getAccount } from './accounts';
 
 const ENFORCEMENT_RETRY_DELAY_MS = 5_000;
@@ -35,7 +35,7 @@ export async function enforceSuspension(context: AppContext, userId: string): Pr
 
   await context.realtime.revalidateSockets(userId);
   const ride = await findOpenRide(context.pool, userId);
-  if (ride) await cancelRideBySystem(context, ride.id, 'accountSuspended');
+  if (ride) await cancelRideForSuspension(context, ride.id);
   await withdrawPendingOffer(context, userId);
 }
 

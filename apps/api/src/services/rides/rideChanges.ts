@@ -5,6 +5,10 @@ import { runTransaction, type Database } from '../../database/pool';
 import { insertAlert } from '../../database/repositories/alerts';
 import { insertCommandReceipt } from '../../database/repositories/commandReceipts';
 import { closePendingOffer } from '../../database/repositories/offers';
+import {
+  insertOperatorDecision,
+  type OperatorDecision,
+} from '../../database/repositories/operatorDecisions';
 import { lockRide, updateRide, type RideChange } from '../../database/repositories/rides';
 import { getRide } from '../../database/repositories/rideViews';
 import { announceOfferClosed } from '../dispatch/driverNotices';
@@ -17,13 +21,15 @@ export interface RidePlan {
   change: RideChange;
   alert?: { kind: 'cancelledAfterStart'; userId: string };
   commandClientId?: string;
+  operatorDecision?: OperatorDecision;
 }
 
 async function writePlan(transaction: Database, rideId: string, plan: RidePlan, nowMs: number) {
-  const { change, alert, commandClientId } = plan;
+  const { change, alert, commandClientId, operatorDecision } = plan;
   await updateRide(transaction, rideId, change);
   if (commandClientId) await insertCommandReceipt(transaction, rideId, commandClientId);
   if (alert) await insertAlert(transaction, { ...alert, rideId, createdAtMs: nowMs });
+  if (operatorDecision) await insertOperatorDecision(transaction, operatorDecision, nowMs);
   if (change.status === 'completed') {
     // Counted from receipt, so that a late Finish leaves the driver time to record the payment.
     await scheduleDeadline(transaction, 'closeRide', rideId, nowMs + AUTO_CLOSE_DELAY_MS);

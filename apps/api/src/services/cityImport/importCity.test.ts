@@ -58,6 +58,20 @@ describe('a re-import', () => {
     expect(await getCity(server.context.pool, cityId)).toMatchObject({ radiusKm: 7 });
   });
 
+  it('keeps the learned speeds', async () => {
+    const server = await startTestServer();
+    const { pool } = server.context;
+    const { cityId } = await importSampleCity(server);
+    const inserted = await pool.query(
+      'INSERT INTO city_speeds (city_id, observed_duration_s) VALUES ($1, 600) RETURNING *',
+      [cityId],
+    );
+
+    await importSampleCity(server);
+
+    expect((await pool.query('SELECT * FROM city_speeds')).rows).toEqual(inserted.rows);
+  });
+
   it('drops the addresses that the new files lack', async () => {
     const server = await startTestServer();
     const { cityId } = await importSampleCity(server);

@@ -10,6 +10,7 @@ it.each([
   ['RUA DO SOL', 'Rua do Sol'],
   ['PRACA JOAO XXIII', 'Praça João XXIII'],
   ['RUA DA ABOLICAO', 'Rua da Abolição'],
+  ['RUA GASTAO OSORIO', 'Rua Gastão Osório'],
   ['RODOVIA BR 376', 'Rodovia BR 376'],
   ['RUA DO 13 DE MAIO', 'Rua do 13 de Maio'],
   ['RUA E', 'Rua E'],

@@ -16,7 +16,19 @@ const COMMON_WORDS = `
   estação estádio fábrica farmácia fátima fórum getúlio ginásio goiás indústria irmã irmãos joão
   josé júlio lotérica mário mecânica móveis núcleo paraná paróquia polícia praça rodoviária
   rodoviário salão são saúde sebastião sítio suíça união vitória depósito educação esperança
-  evangélica independência maranhão piauí paraíso pará ceará república serviço serviços veículos`;
+  evangélica independência maranhão piauí paraíso pará ceará república serviço serviços veículos
+  araújo barracão café econômica elétrica estética gonçalves guimarães magalhães ótica pátio`;
+
+/** Endings that have these accents in nearly every word. The first that matches applies. */
+const ACCENTED_ENDINGS = 'ção ções ão ões ância ência ândia ário ório ônio'.split(' ');
+const LOWER_CASE_WORDS = new Set([...CONNECTIVES, 'e', 'em', 'ao', 'com']);
+
+function restoreAccentedEnding(word: string): string {
+  const ending = ACCENTED_ENDINGS.find(
+    (accented) => word.length > accented.length + 1 && word.endsWith(normalizeText(accented)),
+  );
+  return ending ? word.slice(0, -ending.length) + ending : word;
+}
 
 function countAccents(text: string): number {
   return text.normalize('NFD').length - text.length;
@@ -47,11 +59,10 @@ export function createNameSpeller(osmNames: string[]): (name: string) => string 
 
   const spellWord = (word: string, offset: number, name: string) => {
     const isInnerWord = offset > 0 && offset + word.length < name.length;
-    if (isInnerWord && (CONNECTIVES.has(word) || word === 'e')) return word;
+    if (isInnerWord && LOWER_CASE_WORDS.has(word)) return word;
     const isCode = ROAD_CODE.test(name.slice(offset));
     if (isCode || ROMAN_NUMERAL.test(word) || ACRONYMS.has(word)) return word.toUpperCase();
-    const spelling =
-      accentedWords.get(word) ?? word.replace(/cao$/, 'ção').replace(/coes$/, 'ções');
+    const spelling = accentedWords.get(word) ?? restoreAccentedEnding(word);
     return spelling.charAt(0).toUpperCase() + spelling.slice(1);
   };
   return memoize(

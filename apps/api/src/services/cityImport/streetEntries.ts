@@ -5,6 +5,7 @@ import type { AddressSources } from './addressSources';
 import type { GetNeighbourhood } from './neighbourhoodEntries';
 import { getRoadKind, listAlternativeNames } from './osmTags';
 import { clusterByDistance, getCentralPosition, getCentroid } from './spatialQueries';
+import { renameRoadsAfterAddresses } from './streetMatching';
 
 const POINT_SPACING_M = 30;
 // Two stretches with one name and a longer gap between them are different streets.
@@ -49,7 +50,8 @@ export function listStreetPoints(
     ...point,
     neighbourhood: getNeighbourhood(point),
   }));
-  return [...cnefeAddresses.filter((address) => address.street), ...osmPoints];
+  const namedAddresses = cnefeAddresses.filter((address) => address.street);
+  return [...namedAddresses, ...renameRoadsAfterAddresses(osmPoints, namedAddresses)];
 }
 
 /** Keeps one point for each house number. The flats of a building each have a CNEFE row. */

@@ -1,18 +1,24 @@
 import { range } from 'es-toolkit';
 import { isNumeral, normalizeText, parseTerms, type Term } from './addressTerms';
-import { GENERIC_WORDS } from './addressVocabulary';
 
 const MAX_TERM_COUNT = 12;
 const MAX_HOUSE_NUMBER_READING_COUNT = 2;
 const MIN_COMPOUND_LENGTH = 7;
+const MAX_DAY_OF_MONTH = 31;
 const HOUSE_NUMBER = /^[1-9]\d{0,4}$/;
+const REFERENCE = /(perto|proxim[oa]|prox|em frente|ao lado|atras|esquina)\W+(d[aeo]s?|ao?|com)\b/;
 
-/** Parts of a written address that no entry has. */
+/** Parts of a written address that no entry has. They are removed in order. */
 const IGNORED_PARTS = [
+  // In "perto da rodoviária" the reference is the target. After an address it is a remark.
+  new RegExp(`^\\W*${REFERENCE.source}`),
+  new RegExp(`\\b${REFERENCE.source}.*`),
+  /[,-]\s*bra[sz]il\W*$/,
   /\b(cep\W*)?\d{2}\.?\d{3}-?\d{3}\b/g,
-  /(?<=.)\b(ap|apt|apto|apartamento|bl|bloco|casa|sala|qd|quadra|lt|lote)\W*\d+[a-z]?\b/g,
+  /(?<=.)\b(ap|apt|apto|apartamento|bl|bloco|sala|qd|quadra|lt|lote)\W*\d+[a-z]?\b/g,
+  /(?<=\d.*)\bcasa\W*\d+[a-z]?\b/g,
   /\bs\/?n\b|\bfundos\b/g,
-  /(?<!^\w+\W+)\b(n|no|num|numero)\W*(?=\d)/g,
+  /(?<!^(r|rua|av|avenida|tv|travessa)\W+)\b(n|no|nr|num|numero|(?<=.)casa)\W*(?=\d)/g,
 ];
 
 /** One way to read a query. In "rua a 15", 15 is a house number or part of the street's name. */
@@ -37,31 +43,37 @@ function splitCompound(term: Term, isKnownWord: IsKnownWord): Term[] {
 
 function readHouseNumberAt(terms: Term[], index: number): QueryReading | undefined {
   const [term, nextTerm] = terms.slice(index);
-  const followsName = terms.slice(0, index).some(({ canonical }) => !GENERIC_WORDS.has(canonical));
-  if (!term || !followsName || !isNumeral(term.text) || !HOUSE_NUMBER.test(term.canonical)) {
-    return undefined;
+  if (!term || !isNumeral(term.text) || !HOUSE_NUMBER.test(term.canonical)) return undefined;
+  const houseNumber = Number(term.canonical);
+
+  if (index === 0) {
+    // A small leading number is the day in a name such as "7 de Setembro".
+    const precedesName = nextTerm && (nextTerm.isGeneric || houseNumber > MAX_DAY_OF_MONTH);
+    return precedesName ? { terms: terms.slice(1), houseNumber } : undefined;
   }
+  if (terms.slice(0, index).every(({ isGeneric }) => isGeneric)) return undefined;
   const houseLetter = nextTerm?.text.match(/^[a-f]$/)?.[0].toUpperCase();
-  return {
-    terms: terms.toSpliced(index, houseLetter ? 2 : 1),
-    houseNumber: Number(term.canonical),
-    houseLetter,
-  };
+  return { terms: terms.toSpliced(index, houseLetter ? 2 : 1), houseNumber, houseLetter };
 }
 
-/** Returns the readings of `text`. The first has every term and no house number. */
+function listReadings(allTerms: Term[]): QueryReading[] {
+  const terms = allTerms.slice(0, MAX_TERM_COUNT);
+  const houseNumberReadings = terms.flatMap(
+    (_term, index) => readHouseNumberAt(terms, index) ?? [],
+  );
+  return [{ terms }, ...houseNumberReadings.slice(0, MAX_HOUSE_NUMBER_READING_COUNT)];
+}
+
 export function parseAddressQuery(text: string, isKnownWord: IsKnownWord): QueryReading[] {
   const cleanText = IGNORED_PARTS.reduce(
     (rest, part) => rest.replace(part, ' '),
     normalizeText(text),
   )
     .replace(/\b(\d{1,2})\.(\d{3})\b/g, '$1$2')
-    .replace(/\bn\W+s(ra)?\b/g, 'nossa senhora');
-  const terms = parseTerms(cleanText)
-    .flatMap((term) => splitCompound(term, isKnownWord))
-    .slice(0, MAX_TERM_COUNT);
-  const houseNumberReadings = terms.flatMap(
-    (_term, index) => readHouseNumberAt(terms, index) ?? [],
-  );
-  return [{ terms }, ...houseNumberReadings.slice(0, MAX_HOUSE_NUMBER_READING_COUNT)];
+    .replace(/\bn\W+s(ra)?\b/g, 'nossa senhora')
+    .replace(/\bjk\b/, isKnownWord('jk') ? 'jk' : 'juscelino');
+  const terms = parseTerms(cleanText);
+  // What looks like a compound may be a typo: "saltiago" is Santiago, not "sal" and "Tiago".
+  const splitTerms = terms.flatMap((term) => splitCompound(term, isKnownWord));
+  return (splitTerms.length > terms.length ? [terms, splitTerms] : [terms]).flatMap(listReadings);
 }

@@ -28,6 +28,9 @@ describe('searching for a name', () => {
     ['an unfinished word', 'hosp', 'Hospital Municipal'],
     ['a missing letter', 'hosptal municipal', 'Hospital Municipal'],
     ['swapped letters', 'vragas', AVENUE],
+    ['spelling by ear', 'konseissao', 'Rua Nossa Senhora da Conceição'],
+    ['a reference alone', 'perto da rodoviaria', 'Terminal Governador Lima'],
+    ['a full name among unknown words', 'orla e quiosques da beira rio', 'Avenida Beira Rio'],
     ['the wrong street type', 'rua getulio vargas', AVENUE],
     ['joined words', 'beirario', 'Avenida Beira Rio'],
     ['a leading connective', 'das flores', 'Rua das Flores'],
@@ -80,6 +83,11 @@ describe('searching for a house number', () => {
     ['rua 15 120', 'Rua 15, 120'],
     ['rua 120, 15', 'Rua 120, 15'],
     ['7 de setembro 120', 'Rua Sete de Setembro, 120'],
+    ['275 getulio vargas', `${AVENUE}, 275`],
+    ['vargas nº 275', `${AVENUE}, 275`],
+    ['rua das flores casa 20', 'Rua das Flores, 20'],
+    ['rua das flores 400 casa 20', 'Rua das Flores, 400'],
+    ['rua das flores 400, em frente ao hospital municipal', 'Rua das Flores, 400'],
     ['getulio vargas 275b', `${AVENUE}, 275B`],
     ['getulio vargas 1.200', `${AVENUE}, 1200`],
     ['Av. Getúlio Vargas, nº 275, apto 12 - Centro, 48900-000', `${AVENUE}, 275`],
@@ -116,6 +124,29 @@ describe('searching for a house number', () => {
     const results = await searchSampleCity(text);
 
     expect(results[0]?.detail).toBe(expectedDetail);
+  });
+});
+
+describe('a street that the map and the CNEFE name differently', () => {
+  async function searchWithRoad(roadName: string, text: string) {
+    const files = createSampleCity();
+    files.map.ways.push(createSampleRoad(roadName, 3000));
+    const passenger = await createSampleCityPassenger(await startTestServer(), files);
+    return (await requestSearch(passenger, text)).body;
+  }
+
+  it("has the CNEFE's house numbers under the map's name", async () => {
+    const [result] = await searchWithRoad('Alameda Vale das Flores', 'vale das flores 400');
+
+    expect(result).toMatchObject({ kind: 'houseNumber', label: 'Rua das Flores, 400' });
+  });
+
+  it.each(['Rua Tiradentes', 'Rua das Flores 2'])('stays apart from %s', async (roadName) => {
+    const results = await searchWithRoad(roadName, roadName);
+
+    expect(results).toContainEqual(
+      expect.objectContaining({ label: roadName, detail: 'Jardim América' }),
+    );
   });
 });
 

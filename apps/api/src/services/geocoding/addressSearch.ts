@@ -23,7 +23,7 @@ export function createAddressSearch(database: Database): SearchAddresses {
   async function loadIndex(cityId: string, importId: number): Promise<SearchIndex> {
     const city = await getCity(database, cityId);
     const entries = await listAddressEntries(database, importId);
-    return createSearchIndex(entries, `${city.name} ${city.state} Brasil`);
+    return createSearchIndex(entries, `${city.name} ${city.state}`);
   }
 
   function getIndex(cityId: string, importId: number): Promise<SearchIndex> {

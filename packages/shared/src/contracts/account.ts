@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { nameSchema } from '../input/text';
 import { citySchema } from './cities';
 import { idSchema, partyRoleSchema, photoUrlSchema, roleSchema } from './common';

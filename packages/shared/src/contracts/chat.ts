@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTextSchema } from '../input/text';
 import { PARTY_ROLES, idSchema, rideParamsSchema, roleSchema } from './common';
 import { commandBaseSchema } from './rides';

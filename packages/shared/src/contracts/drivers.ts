@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cpfSchema, licenceNumberSchema, plateSchema } from '../input/documents';
 import { createTextSchema } from '../input/text';
 import { photoSchema } from './account';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTextSchema } from '../input/text';
 import { addressSchema } from './cities';
 import { PARTY_ROLES, createPageSchema, pageQuerySchema, rideParamsSchema } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PARTY_ROLES, idSchema } from './common';
 import { offerSchema } from './offers';
 import { defineRoute } from './route';

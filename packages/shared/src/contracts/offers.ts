@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { addressSchema } from './cities';
 import { categorySchema, centsSchema, idSchema, paymentMethodSchema } from './common';
 import { rideSnapshotSchema } from './rides';

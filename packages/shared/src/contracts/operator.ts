@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTextSchema } from '../input/text';
 import { userSchema, userStatusSchema } from './account';
 import { MAX_SEARCH_TEXT_LENGTH } from './cities';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { addressSchema, positionQuerySchema } from './cities';
 import { categorySchema, centsSchema, idSchema, positionSchema } from './common';
 import { defineRoute } from './route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { phoneSchema } from '../input/phone';
 import { nameSchema } from '../input/text';
 import { PARTY_ROLES, idSchema, positionSchema } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, partyRoleSchema, positionSchema, rideParamsSchema } from './common';
 import { vehicleSchema } from './drivers';
 import { rideStatusSchema } from './rides';

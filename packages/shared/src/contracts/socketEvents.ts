@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { chatRoutes, type Message } from './chat';
 import { rideParamsSchema, roleSchema, type Language } from './common';
 import type { ErrorResponse } from './errors';

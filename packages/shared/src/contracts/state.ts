@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { userSchema } from './account';
 import { messageSchema } from './chat';
 import { idSchema } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { positionSchema, timestampMsSchema } from './common';
 
 export const legSchema = z.enum(['pickup', 'destination']);

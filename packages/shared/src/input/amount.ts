@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { centsSchema } from '../contracts/common';
 
 const PLAIN_AMOUNT = /^(\d+|\d*[.,]\d{1,2})$/;

@@ -1,6 +1,6 @@
 import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 import { isValidLicensePlate } from '@brazilian-utils/brazilian-utils/is-valid-license-plate';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export { formatCpf } from '@brazilian-utils/brazilian-utils/format-cpf';
 

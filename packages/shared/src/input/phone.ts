@@ -1,6 +1,6 @@
 import { getAreaCodeInfo } from '@brazilian-utils/brazilian-utils/get-area-code-info';
 import { formatIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { FieldErrorCode } from './fieldErrors';
 
 const MAX_PHONE_TEXT_LENGTH = 40;

@@ -15,12 +15,17 @@ export function getClampedItem<Item>(items: readonly Item[], index: number): Ite
   return item;
 }
 
+// Sharing `getClampedItem` with arrays of objects would make the engine box every number.
+function getClampedValue(values: readonly number[], index: number): number {
+  return values[clampValue(index, 0, values.length - 1)] ?? NaN;
+}
+
 /** Returns the value at a fractional `index`. */
 export function interpolateAtIndex(values: readonly number[], index: number): number {
   const lowerIndex = Math.floor(index);
   return interpolateValue(
-    getClampedItem(values, lowerIndex),
-    getClampedItem(values, lowerIndex + 1),
+    getClampedValue(values, lowerIndex),
+    getClampedValue(values, lowerIndex + 1),
     index - lowerIndex,
   );
 }
@@ -31,10 +36,10 @@ export function findFractionalIndex(ascendingValues: readonly number[], value: n
   let upperIndex = ascendingValues.length - 1;
   while (upperIndex - lowerIndex > 1) {
     const middleIndex = (lowerIndex + upperIndex) >> 1;
-    if (getClampedItem(ascendingValues, middleIndex) <= value) lowerIndex = middleIndex;
+    if (getClampedValue(ascendingValues, middleIndex) <= value) lowerIndex = middleIndex;
     else upperIndex = middleIndex;
   }
-  const lowerValue = getClampedItem(ascendingValues, lowerIndex);
-  const range = getClampedItem(ascendingValues, upperIndex) - lowerValue;
+  const lowerValue = getClampedValue(ascendingValues, lowerIndex);
+  const range = getClampedValue(ascendingValues, upperIndex) - lowerValue;
   return range > 0 ? lowerIndex + clampValue((value - lowerValue) / range, 0, 1) : lowerIndex;
 }

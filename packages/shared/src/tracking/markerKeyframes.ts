@@ -12,10 +12,11 @@ import { getBearingAtOffset, getPositionAtOffset, type RouteLine } from './route
 
 export const KEYFRAME_INTERVAL_S = 0.1;
 const MAX_KEYFRAME_COUNT = 300;
-const CORRECTION_TIME_S = 1;
+const CORRECTION_TIME_S = 0.5;
+const MAX_GAP_SPEED_MPS = 25;
 const MAX_ACCELERATION_MPS2 = 8;
 const MAX_CATCH_UP_SPEED_MPS = 6;
-const MAX_CATCH_UP_TIME_S = 4;
+const MAX_CATCH_UP_TIME_S = 2;
 const MAX_SPEED_MPS = 40;
 const MAX_REVERSE_SPEED_MPS = 2;
 const MAX_TURN_RATE_DEG_PER_S = 120;
@@ -66,8 +67,11 @@ export function getTargetKeyframe(target: MarkerTarget, defaultHeadingDeg: numbe
 
 /** Returns the speed at which to close `errorM`. Only a large error justifies a high speed. */
 function getCorrectionSpeedMps(errorM: number): number {
-  const maxSpeedMps = Math.max(MAX_CATCH_UP_SPEED_MPS, errorM / MAX_CATCH_UP_TIME_S);
-  return Math.min(errorM / CORRECTION_TIME_S, maxSpeedMps);
+  const distanceM = Math.abs(errorM);
+  const brakingSpeedMps = Math.sqrt(2 * MAX_ACCELERATION_MPS2 * distanceM);
+  const speedMps = Math.min(distanceM / CORRECTION_TIME_S, brakingSpeedMps);
+  if (errorM < 0) return -speedMps;
+  return Math.min(speedMps, Math.max(MAX_CATCH_UP_SPEED_MPS, errorM / MAX_CATCH_UP_TIME_S));
 }
 
 function approachSpeed(speedMps: number, desiredSpeedMps: number): number {
@@ -96,7 +100,10 @@ export function planKeyframes(start: MarkerKeyframe, target: MarkerTarget): Mark
     const desiredSpeedMps = getTargetSpeedMps(target, elapsedS) + getCorrectionSpeedMps(errorM);
     speedMps = approachSpeed(speedMps, clampValue(desiredSpeedMps, minSpeedMps, MAX_SPEED_MPS));
     offsetM = clampValue(offsetM + speedMps * KEYFRAME_INTERVAL_S, 0, target.line.lengthM);
-    gapSpeedMps = approachSpeed(gapSpeedMps, Math.min(gapM / CORRECTION_TIME_S, 18));
+    gapSpeedMps = approachSpeed(
+      gapSpeedMps,
+      Math.min(-getCorrectionSpeedMps(-gapM), MAX_GAP_SPEED_MPS, MAX_SPEED_MPS - speedMps),
+    );
     gapM = Math.max(0, gapM - gapSpeedMps * KEYFRAME_INTERVAL_S);
     headingDeg = approachHeading(headingDeg, getTargetHeadingDeg(target, offsetM));
     const { lat, lng } = movePosition(

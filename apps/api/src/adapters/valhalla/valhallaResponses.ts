@@ -26,13 +26,25 @@ export const TRACE_FILTERS = {
   attributes: ['shape', 'edge.end_shape_index', 'node.elapsed_time'],
 };
 
+/** A map match can have disconnected parts, and Valhalla times each of them from zero. */
+function listNodeTimesS(edges: TraceResponse['edges']): number[] {
+  let partStartS = 0;
+  let previousS = 0;
+  const timesS = edges.map(({ end_node: { elapsed_time: elapsedS } }) => {
+    if (elapsedS < previousS) partStartS += previousS;
+    previousS = elapsedS;
+    return partStartS + elapsedS;
+  });
+  return [0, ...timesS];
+}
+
 export function createEdgeTimedPath({ shape, edges }: TraceResponse): RoadPath {
   const line = createRouteLine(decodePolyline(shape));
   const nodeOffsetsM = [
     0,
     ...edges.map((edge) => getClampedItem(line.offsetsM, edge.end_shape_index)),
   ];
-  const nodeTimesS = [0, ...edges.map((edge) => edge.end_node.elapsed_time)];
+  const nodeTimesS = listNodeTimesS(edges);
   const elapsedTimesS = line.offsetsM.map((offsetM) =>
     interpolateAtIndex(nodeTimesS, findFractionalIndex(nodeOffsetsM, offsetM)),
   );

@@ -1,9 +1,12 @@
 import {
   findFractionalIndex,
   getBearingDeg,
+  getClampedItem,
   getPositionAtOffset,
+  getTurnDeg,
   interpolateAtIndex,
   interpolatePosition,
+  interpolateValue,
   type Position,
 } from '@pertinho/shared';
 import type { RoadPath } from '../../adapters/routingEngine';
@@ -11,15 +14,25 @@ import type { RoadPath } from '../../adapters/routingEngine';
 const MAX_STEP_LENGTH_M = 10;
 // About 33 m: short enough to tell the queue at a junction from the middle of the block.
 const CELL_SIZE_DEG = 0.0003;
-const CELL_COLUMN_COUNT = Math.ceil(360 / CELL_SIZE_DEG);
 const DIRECTION_COUNT = 8;
+
+// The router assumes empty roads. Lights and traffic cost about the same per kilometre on every
+// road, so a factor alone would leave the avenues too fast.
+const DEFAULT_TIME_FACTOR = 0.8;
+const DEFAULT_DELAY_S_PER_M = 0.07;
+
+const CRUISING_SPEED_MPS = 10;
+const RIGHT_ANGLE_SPEED_MPS = 4;
+const TURN_STEP_COUNT = 2;
 
 /** One of the equally long parts of a path. */
 export interface PathStep {
   segmentKey: number;
   lengthM: number;
-  bearingDeg: number;
-  routerDurationS: number;
+  /** The expected time in a city with no completed ride, stops included. */
+  defaultDurationS: number;
+  /** The expected speed there of a vehicle that does not stop. */
+  defaultSpeedMps: number;
 }
 
 /**
@@ -27,28 +40,46 @@ export interface PathStep {
  * alone, so it outlasts the ids of a map import.
  */
 function getSegmentKey({ lat, lng }: Position, bearingDeg: number): number {
+  const columnCount = Math.ceil(360 / CELL_SIZE_DEG);
   const row = Math.floor((lat + 90) / CELL_SIZE_DEG);
   const column = Math.floor((lng + 180) / CELL_SIZE_DEG);
   const direction = Math.round((bearingDeg / 360) * DIRECTION_COUNT) % DIRECTION_COUNT;
-  return (row * CELL_COLUMN_COUNT + column) * DIRECTION_COUNT + direction;
+  return (row * columnCount + column) * DIRECTION_COUNT + direction;
+}
+
+function getDefaultSpeedMps(bearingsDeg: number[], index: number): number {
+  const turnDeg = getTurnDeg(
+    getClampedItem(bearingsDeg, index - TURN_STEP_COUNT),
+    getClampedItem(bearingsDeg, index + TURN_STEP_COUNT),
+  );
+  const sharpness = Math.min(Math.abs(turnDeg) / 90, 1);
+  return interpolateValue(CRUISING_SPEED_MPS, RIGHT_ANGLE_SPEED_MPS, sharpness);
 }
 
 export function splitIntoSteps({ line, elapsedTimesS }: RoadPath): PathStep[] {
   const stepCount = Math.ceil(line.lengthM / MAX_STEP_LENGTH_M);
-  const lengthM = line.lengthM / stepCount;
-  const getElapsedS = (offsetM: number) =>
-    interpolateAtIndex(elapsedTimesS, findFractionalIndex(line.offsetsM, offsetM));
+  const lengthM = line.lengthM / Math.max(stepCount, 1);
+  const boundaries = Array.from({ length: stepCount + 1 }, (_boundary, index) => ({
+    position: getPositionAtOffset(line, index * lengthM),
+    timeS: interpolateAtIndex(elapsedTimesS, findFractionalIndex(line.offsetsM, index * lengthM)),
+  }));
+  const bearingsDeg = boundaries
+    .slice(1)
+    .map((end, index) => getBearingDeg(getClampedItem(boundaries, index).position, end.position));
 
-  return Array.from({ length: stepCount }, (_step, index) => {
-    const startM = index * lengthM;
-    const start = getPositionAtOffset(line, startM);
-    const end = getPositionAtOffset(line, startM + lengthM);
-    const bearingDeg = getBearingDeg(start, end);
+  return bearingsDeg.map((bearingDeg, index) => {
+    const start = getClampedItem(boundaries, index);
+    const end = getClampedItem(boundaries, index + 1);
+    const routerDurationS = end.timeS - start.timeS;
     return {
-      segmentKey: getSegmentKey(interpolatePosition(start, end, 0.5), bearingDeg),
+      segmentKey: getSegmentKey(interpolatePosition(start.position, end.position, 0.5), bearingDeg),
       lengthM,
-      bearingDeg,
-      routerDurationS: getElapsedS(startM + lengthM) - getElapsedS(startM),
+      defaultDurationS: routerDurationS * DEFAULT_TIME_FACTOR + lengthM * DEFAULT_DELAY_S_PER_M,
+      defaultSpeedMps: getDefaultSpeedMps(bearingsDeg, index),
     };
   });
+}
+
+export function listSegmentKeys(steps: PathStep[]): number[] {
+  return [...new Set(steps.map((step) => step.segmentKey))];
 }

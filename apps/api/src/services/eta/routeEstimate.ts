@@ -1,8 +1,13 @@
-import { encodePolyline, interpolateAtIndex, type RouteLine } from '@pertinho/shared';
+import {
+  encodePolyline,
+  getClampedItem,
+  interpolateAtIndex,
+  type RouteLine,
+} from '@pertinho/shared';
+import { round } from 'es-toolkit';
 import type { RoadPath } from '../../adapters/routingEngine';
-import { splitIntoSteps } from './roadSegments';
-
-const DEFAULT_TIME_FACTOR = 1.5;
+import { estimateStepDurationS, estimateStepSpeedMps, type LearnedSpeeds } from './learnedSpeeds';
+import { listSegmentKeys, splitIntoSteps } from './roadSegments';
 
 export interface PlannedRoute {
   polyline: string;
@@ -11,14 +16,22 @@ export interface PlannedRoute {
   line: RouteLine;
   /** The expected time from the start to each of the equally spaced step boundaries. */
   elapsedTimesS: number[];
+  /** The usual speed on each step. */
+  speedsMps: number[];
 }
 
-export function estimateRoute(path: RoadPath): PlannedRoute {
+/** Corrects the router's times along `path` by what the city's rides have shown. */
+export async function estimateRoute(
+  path: RoadPath,
+  loadSpeeds: (segmentKeys: number[]) => Promise<LearnedSpeeds>,
+): Promise<PlannedRoute> {
+  const steps = splitIntoSteps(path);
+  const speeds = await loadSpeeds(listSegmentKeys(steps));
   let durationS = 0;
   const elapsedTimesS = [0];
-  for (const step of splitIntoSteps(path)) {
-    durationS += step.routerDurationS * DEFAULT_TIME_FACTOR;
-    elapsedTimesS.push(durationS);
+  for (const step of steps) {
+    durationS += estimateStepDurationS(speeds, step);
+    elapsedTimesS.push(round(durationS, 1));
   }
   return {
     polyline: encodePolyline(path.line.positions),
@@ -26,11 +39,20 @@ export function estimateRoute(path: RoadPath): PlannedRoute {
     durationS: Math.round(durationS),
     line: path.line,
     elapsedTimesS,
+    speedsMps: steps.map((step) => round(estimateStepSpeedMps(speeds, step), 1)),
   };
 }
 
+function getStepIndex({ line, speedsMps }: PlannedRoute, offsetM: number): number {
+  return line.lengthM === 0 ? 0 : (offsetM / line.lengthM) * speedsMps.length;
+}
+
 /** Returns the expected time from the start of `route` to `offsetM`. */
-export function getExpectedTimeS({ line, elapsedTimesS }: PlannedRoute, offsetM: number): number {
-  if (line.lengthM === 0) return 0;
-  return interpolateAtIndex(elapsedTimesS, (offsetM / line.lengthM) * (elapsedTimesS.length - 1));
+export function getExpectedTimeS(route: PlannedRoute, offsetM: number): number {
+  return interpolateAtIndex(route.elapsedTimesS, getStepIndex(route, offsetM));
+}
+
+/** Returns the usual speed at `offsetM`, which must be less than the length of `route`. */
+export function getUsualSpeedMps(route: PlannedRoute, offsetM: number): number {
+  return getClampedItem(route.speedsMps, Math.floor(getStepIndex(route, offsetM)));
 }

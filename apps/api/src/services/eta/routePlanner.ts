@@ -1,6 +1,7 @@
 import { getDistanceM, type Position } from '@pertinho/shared';
 import { RoutingError, type RoadPath, type RouteOrigin } from '../../adapters/routingEngine';
 import type { BaseContext } from '../../context';
+import { getLearnedSpeeds } from '../../database/repositories/learnedSpeeds';
 import { estimateRoute, type PlannedRoute } from './routeEstimate';
 
 // Typical of a street grid and of town traffic.
@@ -49,20 +50,25 @@ async function findApproachPaths(
 }
 
 export function createRoutePlanner(context: BaseContext): RoutePlanner {
+  // Speeds are read for each route, so every process sees a completed ride at once.
+  const estimatePath = (cityId: string, path: RoadPath) =>
+    estimateRoute(path, (segmentKeys) => getLearnedSpeeds(context.pool, cityId, segmentKeys));
+
   return {
     async planRoute(cityId, origin, target) {
-      return estimateRoute(await context.routingEngine.findRoute(cityId, origin, target));
+      return estimatePath(cityId, await context.routingEngine.findRoute(cityId, origin, target));
     },
 
     async estimateApproaches(cityId, origins, target) {
       if (origins.length === 0) return [];
       const paths = await findApproachPaths(context, cityId, origins, target);
-      return origins.map((origin, index) => {
+      const approaches = origins.map(async (origin, index) => {
         const path = paths[index];
         if (!path) return estimateStraightApproach(origin, target);
-        const { distanceM, durationS } = estimateRoute(path);
+        const { distanceM, durationS } = await estimatePath(cityId, path);
         return { distanceM, durationS };
       });
+      return Promise.all(approaches);
     },
   };
 }

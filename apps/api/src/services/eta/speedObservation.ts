@@ -1,0 +1,91 @@
+import {
+  findFractionalIndex,
+  getClampedItem,
+  getDistanceM,
+  interpolateAtIndex,
+  type LocationSample,
+} from '@pertinho/shared';
+import { RoutingError, type RoadPath, type RoutingEngine } from '../../adapters/routingEngine';
+import { matchToLine, type LineMatch } from '../tracking/lineMatching';
+import { filterTrace, getDenoisedPath, splitAtGaps } from '../tracking/traceFilter';
+import type { ObservedStep } from './learnedSpeeds';
+import { splitIntoSteps } from './roadSegments';
+
+// Longer than a red light: an errand or a wait, which says nothing about the road.
+const MAX_STOP_DURATION_MS = 120_000;
+const STOP_RADIUS_M = 30;
+
+/** Removes the samples of each long stop, and splits `samples` there. */
+function splitAtLongStops(samples: LocationSample[]): LocationSample[][] {
+  const clusters: LocationSample[][] = [];
+  for (const sample of samples) {
+    const center = clusters.at(-1)?.[0];
+    if (!center || getDistanceM(center, sample) > STOP_RADIUS_M) clusters.push([]);
+    clusters.at(-1)?.push(sample);
+  }
+
+  const sections: LocationSample[][] = [[]];
+  clusters.forEach((cluster, index) => {
+    const arrival = getClampedItem(cluster, 0);
+    const departure = clusters[index + 1]?.[0] ?? getClampedItem(cluster, cluster.length - 1);
+    const isLongStop = departure.ts - arrival.ts > MAX_STOP_DURATION_MS;
+    sections.at(-1)?.push(...(isLongStop ? [arrival] : cluster));
+    if (isLongStop) sections.push([]);
+  });
+  return sections;
+}
+
+/** Returns the runs of consecutive samples that follow `path`. */
+function listMatchedRuns({ line }: RoadPath, samples: LocationSample[]): LineMatch[][] {
+  const runs: LineMatch[][] = [[]];
+  let previous: LineMatch | null = null;
+  for (const sample of samples) {
+    const match: LineMatch | null = matchToLine(line, { ...sample, headingDeg: null }, previous);
+    if (match) runs.at(-1)?.push(match);
+    else runs.push([]);
+    previous = match ?? previous;
+  }
+  return runs.filter((run) => run.length > 1);
+}
+
+function measureSteps(path: RoadPath, samples: LocationSample[]): ObservedStep[] {
+  const steps = splitIntoSteps(path);
+  return listMatchedRuns(path, samples).flatMap((run) => {
+    const offsetsM = run.map((match) => match.offsetM);
+    const timesS = run.map((match) => match.sample.ts / 1000);
+    const getTimeS = (offsetM: number) =>
+      interpolateAtIndex(timesS, findFractionalIndex(offsetsM, offsetM));
+    // The margins leave out the waits before departure and after arrival.
+    const minOffsetM = getClampedItem(offsetsM, 0) + END_MARGIN_M;
+    const maxOffsetM = getClampedItem(offsetsM, offsetsM.length - 1) - END_MARGIN_M;
+
+    return steps.flatMap((step, index) => {
+      const [startM, endM] = [index * step.lengthM, (index + 1) * step.lengthM];
+      if (startM < minOffsetM || endM > maxOffsetM) return [];
+      return { ...step, durationS: getTimeS(endM) - getTimeS(startM) };
+    });
+  });
+}
+const END_MARGIN_M = 15;
+
+/** Returns how long the vehicle of `trace` took on each step of the roads that it drove. */
+export async function observeSteps(
+  routingEngine: RoutingEngine,
+  cityId: string,
+  trace: readonly LocationSample[],
+): Promise<ObservedStep[]> {
+  // A phone that mocks one position is not trusted for the others.
+  if (trace.some((sample) => sample.isMocked)) return [];
+
+  const steps: ObservedStep[] = [];
+  for (const section of splitAtGaps(filterTrace(trace)).flatMap(splitAtLongStops)) {
+    if (section.length < 2) continue;
+    try {
+      const path = await routingEngine.matchTrace(cityId, getDenoisedPath(section));
+      steps.push(...measureSteps(path, section));
+    } catch (error) {
+      if (!(error instanceof RoutingError)) throw error;
+    }
+  }
+  return steps;
+}

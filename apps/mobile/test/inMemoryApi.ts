@@ -115,6 +115,10 @@ export class InMemoryApi {
     return this.calls.filter((call) => call.name === name).map(({ input }) => input as Input<Name>);
   }
 
+  hasConnectedSocket(): boolean {
+    return this.socketServer.sockets.sockets.size > 0;
+  }
+
   emitEvent<Name extends ServerEventName>(name: Name, payload: ServerEventPayloads[Name]): void {
     this.socketServer.emit(name as string, payload);
   }

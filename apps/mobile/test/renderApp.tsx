@@ -49,6 +49,9 @@ export async function renderApp({
   render(<App services={services} client={client} />);
   const expectedState = isSignedIn ? { isSynced: true } : { sessionStatus: 'signedOut' };
   await waitFor(() => expect(client.store.getState()).toMatchObject(expectedState));
+  // The state can arrive over HTTP first, and an event emitted before the handshake would be lost.
+  if (client.store.getState().user)
+    await waitFor(() => expect(api.hasConnectedSocket()).toBe(true));
   return { api, client, services };
 }
 

@@ -85,16 +85,21 @@ async function main(): Promise<void> {
 
   const host = getLocalNetworkHost();
   const PUBLIC_URL = `http://${host}:${API_PORT}`;
-  const smsGateway = new LoggingSmsGateway();
+  let isSeeding = true;
+  function logMessage(message: string): void {
+    if (!isSeeding) console.log(message);
+  }
+  const smsGateway = new LoggingSmsGateway(logMessage);
   const server = await startDevServer({
     cityId,
     smsGateway,
-    createPushSender: createLoggingPushSender,
+    createPushSender: (realtime) => createLoggingPushSender(realtime, logMessage),
     environment: { DATABASE_URL, TILES_DIRECTORY, PUBLIC_URL, HOST: '0.0.0.0', PORT: API_PORT },
   });
   const simulator = await startSimulator(server, await seedTestLogins(server));
   const controlServer = await startControlServer(simulator, smsGateway);
-  smsGateway.startLogging();
+  smsGateway.messages.length = 0;
+  isSeeding = false;
   printUsage(server, host);
 
   await runBundlers(PUBLIC_URL);

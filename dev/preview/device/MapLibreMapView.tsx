@@ -83,8 +83,14 @@ export function MapLibreMapView({
       isInteractive,
       onCameraChange: (camera, isGesture) => reportCamera(camera, isGesture),
     });
+    // MapLibre ignores its first resize event, which a map created on a covered screen needs.
+    const resizeObserver = new ResizeObserver(() => createdRenderer.map.resize());
+    resizeObserver.observe(containerRef.current);
     setRenderer(createdRenderer);
-    return () => createdRenderer.remove();
+    return () => {
+      resizeObserver.disconnect();
+      createdRenderer.remove();
+    };
   }, [cityId, initialCamera, isInteractive]);
 
   useEffect(() => renderer?.setBottomInset(bottomInset), [renderer, bottomInset]);

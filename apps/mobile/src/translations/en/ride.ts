@@ -11,7 +11,7 @@ export const ride: Translations['ride'] = {
     title: 'Cancel the ride?',
     message: 'There is no cancellation fee.',
     messageAfterStart: 'The ride has started. It will not be charged, and our team will be told.',
-    noShowWait: 'You can report that the passenger did not show in {{countdown}}.',
+    noShowWait: 'You can report a no-show in {{countdown}}.',
     submit: 'Cancel ride',
     keep: 'Keep ride',
   },
@@ -32,7 +32,7 @@ export const ride: Translations['ride'] = {
     system: 'Our team cancelled the ride',
     own: 'You cancelled the ride',
     reason: 'Reason: {{reason}}.',
-    noCharge: 'There is nothing to pay.',
+    noCharge: 'There is no charge.',
   },
   chat: {
     title: 'Chat',

@@ -9,7 +9,7 @@ export const ride = {
     title: 'Cancelar a corrida?',
     message: 'Não há taxa de cancelamento.',
     messageAfterStart: 'A corrida já começou. Ela não será cobrada, e a central será avisada.',
-    noShowWait: 'Você poderá informar que o passageiro não apareceu em {{countdown}}.',
+    noShowWait: 'Daqui a {{countdown}} você poderá informar que o passageiro não apareceu.',
     submit: 'Cancelar corrida',
     keep: 'Manter corrida',
   },
@@ -30,7 +30,7 @@ export const ride = {
     system: 'A central cancelou a corrida',
     own: 'Você cancelou a corrida',
     reason: 'Motivo: {{reason}}.',
-    noCharge: 'Não há nada a pagar.',
+    noCharge: 'Não há cobrança.',
   },
   chat: {
     title: 'Mensagens',

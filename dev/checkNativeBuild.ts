@@ -42,6 +42,7 @@ const FORBIDDEN_MODULE_PATTERNS = [
 ];
 
 interface IntrospectedConfig {
+  locales: Record<'pt-BR' | 'en', { ios: Record<string, string> }>;
   _internal: {
     modResults: {
       android: { manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } } };
@@ -81,7 +82,10 @@ function checkPermissions(): void {
     (key) => key.endsWith('UsageDescription') && key !== DEVELOPMENT_IOS_PERMISSION,
   );
   assert.deepEqual(iosPermissions.toSorted(), EXPECTED_IOS_PERMISSIONS);
-  for (const key of iosPermissions) assert.match(String(ios.infoPlist[key]), /^O Pertinho usa /);
+  for (const key of iosPermissions) {
+    assert.equal(ios.infoPlist[key], config.locales['pt-BR'].ios[key]);
+    assert.ok(config.locales.en.ios[key], `locales.en.ios lacks ${key}`);
+  }
   assert.ok(
     ios.infoPlist.UIBackgroundModes.includes('location'),
     'UIBackgroundModes lacks location',

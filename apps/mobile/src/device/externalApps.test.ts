@@ -7,6 +7,14 @@ it('opens the dialer with the number', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:190');
 });
 
+it('treats a failure to dial as a cancelled call prompt only on iOS', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL: tel:190'));
+
+  const [result] = await Promise.allSettled([externalApps.openDialer('190')]);
+
+  expect(result.status).toBe(Platform.select({ ios: 'fulfilled', android: 'rejected' }));
+});
+
 it('drafts an SMS to every recipient, with the body escaped', async () => {
   await externalApps.openSms(['+5564999990001', '+5564999990002'], 'Bar & Café?');
 

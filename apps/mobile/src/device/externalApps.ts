@@ -19,9 +19,18 @@ function getSmsUrl(phones: string[], body: string): string {
     : `sms:${recipients}?body=${encodedBody}`;
 }
 
+async function openDialer(phone: string): Promise<void> {
+  try {
+    await Linking.openURL(`tel:${phone}`);
+  } catch (error) {
+    // iOS asks before it calls, and reports the user's "Cancel" as a failure to open the URL.
+    if (Platform.OS !== 'ios') throw error;
+  }
+}
+
 export const externalApps: ExternalApps = {
   openUrl: (url) => Linking.openURL(url),
-  openDialer: (phone) => Linking.openURL(`tel:${phone}`),
+  openDialer,
   openSms: (phones, body) => Linking.openURL(getSmsUrl(phones, body)),
   openNavigation: (app, target) => Linking.openURL(getNavigationUrl(app, target)),
 

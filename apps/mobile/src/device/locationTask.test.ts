@@ -106,6 +106,12 @@ it('fault case 3: reports an error of the task', async () => {
   );
 });
 
+it('ignores the transient error that iOS reports while it has no position', async () => {
+  await runTask([], { code: 0, message: 'kCLErrorDomain' });
+
+  expect(handler.onError).not.toHaveBeenCalled();
+});
+
 it.each([
   [true, 1],
   [false, 0],

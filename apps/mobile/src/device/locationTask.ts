@@ -9,6 +9,8 @@ import type { LocationTaskHandler } from './types';
 const TASK_NAME = 'pertinho-location';
 // Readings are about a second apart, so the fifth can come slightly before the interval ends.
 const MIN_SAMPLE_GAP_MS = SAMPLE_INTERVAL_MS - 500;
+// `kCLErrorLocationUnknown`: iOS has no position yet, as in a tunnel, and keeps trying by itself.
+const IOS_LOCATION_UNKNOWN_CODE = 0;
 
 let taskHandler: LocationTaskHandler | null = null;
 let lastSampleTs = -Infinity;
@@ -29,6 +31,7 @@ function throttleSamples(samples: LocationSample[]): LocationSample[] {
 TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
   TASK_NAME,
   async ({ data, error }) => {
+    if (error?.code === IOS_LOCATION_UNKNOWN_CODE) return;
     if (error) {
       taskHandler?.onError(
         new Error(`Location task failed with code ${error.code}: ${error.message}`),

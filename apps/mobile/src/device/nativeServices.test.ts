@@ -1,12 +1,13 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import { createNativeServices } from './nativeServices';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -26,8 +27,8 @@ const services = createNativeServices({
   mapboxAccessToken: 'pk.token',
 });
 
-it('turns Mapbox telemetry off', () => {
-  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+it('makes no Mapbox call that creates a map, as the app may start with no screen', () => {
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled).not.toHaveBeenCalled();
 });
 
 it("turns off NetInfo's polling of a third party", () => {
@@ -44,6 +45,15 @@ it.each([
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
 
   expect(services.network.getState()).toEqual({ isConnected: expectedValue });
+});
+
+it('reads the network again on a return to the foreground', () => {
+  const [, reportStatus] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+
+  reportStatus?.('background');
+  reportStatus?.('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it('fault case 7: stores a token where a locked iPhone can read it', async () => {

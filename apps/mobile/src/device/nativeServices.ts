@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { setAccessToken } from '@rnmapbox/maps';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -44,8 +44,6 @@ function keepScreenAwake(): Unsubscribe {
 
 export function createNativeServices({ mapboxAccessToken }: AppConfig): DeviceServices {
   void setAccessToken(mapboxAccessToken);
-  // On Android this call creates a map, so it must follow the token.
-  setTelemetryEnabled(false);
 
   return {
     MapView: MapboxMapView,

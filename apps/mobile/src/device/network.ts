@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { appState } from './appState';
 import type { NetworkMonitor, NetworkState } from './types';
 
 function toNetworkState({ isConnected }: NetInfoState): NetworkState {
@@ -13,6 +14,10 @@ export function createNetworkMonitor(): NetworkMonitor {
   let state: NetworkState = { isConnected: true };
   NetInfo.addEventListener((netInfoState) => {
     state = toNetworkState(netInfoState);
+  });
+  // iOS does not report a change that happened while the app was suspended.
+  appState.addListener((isForeground) => {
+    if (isForeground) void NetInfo.refresh();
   });
 
   return {

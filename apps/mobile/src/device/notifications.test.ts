@@ -41,7 +41,12 @@ it('shows a notification at once under its id, on the channel of its kind', asyn
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'offer-1',
-    content: { title: 'New ride', body: 'R$ 9,80', sound: true, data: { kind: 'offer' } },
+    content: expect.objectContaining({
+      title: 'New ride',
+      body: 'R$ 9,80',
+      sound: true,
+      data: { kind: 'offer' },
+    }),
     trigger: Platform.select({ ios: null, android: { channelId: 'offer' } }),
   });
 });
@@ -56,6 +61,17 @@ it('gives offers a high-importance channel on Android', async () => {
   expect(library.setNotificationChannelAsync.mock.calls).toMatchObject(
     Platform.select({ android: [['offer', expectedChannel]], default: [] }),
   );
+});
+
+it.each([
+  ['offer', 'timeSensitive'],
+  ['account', 'active'],
+] as const)('gives the kind %s the iOS interruption level %s', async (kind, interruptionLevel) => {
+  await notifications.show({ ...OFFER, kind });
+
+  expect(library.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    { content: { interruptionLevel } },
+  ]);
 });
 
 it('shows a notification in the foreground too', async () => {

@@ -60,9 +60,12 @@ export const notifications: NotificationService = {
   async show({ id, kind, title, body }) {
     // A channel is created on first use, so that a passenger's settings list none for offers.
     await createChannel(kind);
+    // The iOS counterpart of a high importance, which can break through a Focus.
+    const isUrgent = CHANNELS[kind].importance === AndroidImportance.HIGH;
+    const interruptionLevel = isUrgent ? 'timeSensitive' : 'active';
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { kind } },
+      content: { title, body, sound: true, interruptionLevel, data: { kind } },
       trigger: Platform.OS === 'android' ? { channelId: kind } : null,
     });
   },

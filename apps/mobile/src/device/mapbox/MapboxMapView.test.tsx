@@ -15,10 +15,13 @@ import { MapboxMapView } from './MapboxMapView';
 import { MAPBOX_STYLE_JSON } from './mapboxStyle';
 
 const mockSetCamera = jest.fn();
+// An array outlasts `clearAllMocks`.
+const mockTelemetryValues: boolean[] = [];
 
 // The real camera sends commands by native view tag, which the test renderer does not assign.
 jest.mock('@rnmapbox/maps', () => ({
   ...jest.requireActual('@rnmapbox/maps'),
+  setTelemetryEnabled: (isEnabled: boolean) => mockTelemetryValues.push(isEnabled),
   Camera({ ref }: { ref: never }) {
     jest.requireActual('react').useImperativeHandle(ref, () => ({ setCamera: mockSetCamera }));
     return null;
@@ -122,4 +125,11 @@ it.each([
 
 it('has a style that loads with no download', () => {
   expect(MAPBOX_STYLE_JSON).not.toMatch(/"(url|sprite|imports)":/);
+});
+
+it('turns telemetry off once, however many maps are shown', async () => {
+  await renderMapbox();
+  await renderMapbox();
+
+  expect(mockTelemetryValues).toEqual([false]);
 });

@@ -6,8 +6,15 @@ import {
   toCoordinate,
   type MapLabel,
 } from '@pertinho/shared';
-import { Camera, Images, MapView, ShapeSource, type MapState } from '@rnmapbox/maps';
-import { useCallback, useImperativeHandle, useState } from 'react';
+import {
+  Camera,
+  Images,
+  MapView,
+  ShapeSource,
+  setTelemetryEnabled,
+  type MapState,
+} from '@rnmapbox/maps';
+import { useCallback, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPRITE_ASSETS } from '../../map/spriteAssets';
 import { spacing } from '../../themes';
@@ -20,6 +27,17 @@ import { MAPBOX_STYLE_JSON } from './mapboxStyle';
 const EMPTY_SHAPE = collectFeatures([]);
 const LOGO_WIDTH = 88;
 
+let isTelemetryDisabled = false;
+
+/**
+ * On Android each call creates a map that is never destroyed. It therefore runs once, and not at
+ * start-up, which the system repeats for each location sample while the app has no screen.
+ */
+function disableTelemetry(): void {
+  if (!isTelemetryDisabled) setTelemetryEnabled(false);
+  isTelemetryDisabled = true;
+}
+
 export function MapboxMapView({
   ref,
   initialCamera,
@@ -30,6 +48,8 @@ export function MapboxMapView({
   const [labels, setLabels] = useState<MapLabel[]>([]);
   const [renderer] = useState(() => new MapboxRenderer(setLabels));
   useImperativeHandle(ref, () => renderer, [renderer]);
+  // This precedes the native map, which `MapView` mounts after its first layout event.
+  useLayoutEffect(disableTelemetry, []);
 
   const reportCamera = useCallback(
     ({ properties, gestures }: MapState) => {

@@ -9,6 +9,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLayoutHeight } from '../hooks/useLayoutHeight';
+import { colors, spacing } from '../themes';
 
 /** A field passes its container when it gains the focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
@@ -16,6 +18,8 @@ export const FocusedFieldContext = createContext<((field: View | null) => void) 
 interface FieldScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
   component?: typeof ScrollView | typeof BottomSheetScrollView;
   contentStyle: StyleProp<ViewStyle>;
+  /** Draws a hairline above the footer that follows, while the content continues below it. */
+  hasFooter?: boolean;
   onContentLayout?: (event: LayoutChangeEvent) => void;
   children: ReactNode;
 }
@@ -27,6 +31,7 @@ interface FieldScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function FieldScrollView({
   component = ScrollView,
   contentStyle,
+  hasFooter = false,
   onContentLayout,
   refreshControl,
   children,
@@ -36,6 +41,10 @@ export function FieldScrollView({
   const contentRef = useRef<View>(null);
   const fieldRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
+  const [viewportHeight, measureViewport] = useLayoutHeight();
+  const [contentHeight, measureContent] = useLayoutHeight();
+  // The content's bottom padding can be out of view with nothing hidden.
+  const isOverflowing = contentHeight - spacing.screen > viewportHeight;
 
   const centerField = useCallback((field: View | null) => {
     fieldRef.current = field;
@@ -47,33 +56,41 @@ export function FieldScrollView({
   }, []);
 
   function handleLayout(event: LayoutChangeEvent) {
+    measureViewport(event);
     viewportHeightRef.current = event.nativeEvent.layout.height;
     centerField(fieldRef.current);
   }
 
   function handleContentLayout(event: LayoutChangeEvent) {
+    measureContent(event);
     onContentLayout?.(event);
     centerField(fieldRef.current);
   }
 
   return (
-    <ScrollComponent
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
-      refreshControl={refreshControl}
-      onLayout={handleLayout}
-    >
-      <View
-        ref={contentRef}
-        collapsable={false}
-        style={contentStyle}
-        onLayout={handleContentLayout}
+    <>
+      <ScrollComponent
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.container}
+        refreshControl={refreshControl}
+        onLayout={handleLayout}
       >
-        <FocusedFieldContext value={centerField}>{children}</FocusedFieldContext>
-      </View>
-    </ScrollComponent>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={contentStyle}
+          onLayout={handleContentLayout}
+        >
+          <FocusedFieldContext value={centerField}>{children}</FocusedFieldContext>
+        </View>
+      </ScrollComponent>
+      {hasFooter && isOverflowing && <View style={styles.hairline} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ container: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  hairline: { height: 1, marginTop: -1, backgroundColor: colors.outlineStrong },
+});

@@ -42,7 +42,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={3}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,10 +1,11 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useBackButton } from '../hooks/useBackButton';
 import { colors } from '../themes';
 
 /** The open overlays, bottom first. Screen readers reach only the last one. */
@@ -41,18 +42,13 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
   const { t } = useTranslation();
   const id = useId();
   const isTopmost = useOverlayStack(({ ids }) => ids.at(-1) === id);
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  useBackButton(onDismiss);
   useAnnouncement(label);
 
   useEffect(() => {
     Keyboard.dismiss();
     useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
-      subscription.remove();
       useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
     };
   }, [id]);

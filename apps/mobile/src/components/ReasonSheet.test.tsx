@@ -1,5 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { pressBackButton } from '../../test/backButton';
 import { fillField, pressButton, pressControl } from '../../test/renderApp';
 import { ScreenWrapper } from '../../test/ScreenWrapper';
 import { ReasonSheet } from './ReasonSheet';
@@ -67,13 +67,9 @@ it('stays open when the submission fails', async () => {
 });
 
 it("closes on Android's back button", () => {
-  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   const { onClose } = renderReasonSheet();
-  const listeners = addListenerSpy.mock.calls.map(([, listener]) => listener).reverse();
 
-  act(
-    () => void listeners.some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
-  );
+  pressBackButton();
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -58,7 +58,7 @@ export function RideCard({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
                 {subtitle}
               </AppText>
             ) : null}

@@ -27,7 +27,11 @@ export function Screen({
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       {header}
       {isScrollable ? (
-        <FieldScrollView contentStyle={styles.content} refreshControl={refreshControl}>
+        <FieldScrollView
+          contentStyle={styles.content}
+          hasFooter={Boolean(footer)}
+          refreshControl={refreshControl}
+        >
           {children}
         </FieldScrollView>
       ) : (
@@ -44,7 +48,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.small,
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.small,
+    paddingTop: spacing.gap,
     paddingBottom: spacing.card,
   },
 });

@@ -41,7 +41,7 @@ function PartyRow({ ride }: { ride: Ride }) {
     <ListRow
       leading={<Avatar user={party} />}
       title={formatPartyName(party.name)}
-      subtitle={vehicle ? `${formatVehicle(vehicle)} · ${vehicle.plate}` : category}
+      subtitle={vehicle ? `${formatVehicle(vehicle)}\n${vehicle.plate}` : category}
       trailing={statusPill}
     />
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressBackButton } from '../../../test/backButton';
 import { createRide, createRideSnapshot } from '../../../test/fixtures';
 import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { renderDriverRide } from '../../../test/renderDriverApp';
@@ -66,6 +67,15 @@ it('closes on "Not now" with no rating sent', async () => {
 
   await screen.findByRole('button', { name: 'Menu' });
   expect(api.getCalls('submitRating')).toEqual([]);
+});
+
+it("closes on Android's back button", async () => {
+  await renderPassengerSummary();
+  await pressControl('radio', '4 stars');
+
+  pressBackButton();
+
+  expect(await screen.findByRole('button', { name: 'Menu' })).toBeOnTheScreen();
 });
 
 it('asks before it discards a comment', async () => {

@@ -1,4 +1,5 @@
 import { canRateRide, formatCents, type Ride } from '@pertinho/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -8,6 +9,7 @@ import { PAYMENT_METHOD_ICONS } from '../../components/rideIcons';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useAppClient } from '../../hooks/AppClientContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useUser } from '../../hooks/UserContext';
 import { getAmountDueCents } from '../../store/rideSelectors';
@@ -58,6 +60,7 @@ export function RideSummary({ ride }: { ride: Ride }) {
   const requestClose = rating.hasComment ? () => setIsConfirmingDiscard(true) : dismissRide;
   const canRate = user.status === 'active' && canRateRide(ride, getNowMs());
   const isRouteFirst = height / fontScale >= MIN_HEIGHT_FOR_ROUTE_FIRST;
+  useBackButton(requestClose, useIsFocused());
 
   const footer = canRate ? (
     <>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createOperator, createRideSnapshot } from '../../../test/fixtures';
 import { openDrawerRow, pressButton, renderApp } from '../../../test/renderApp';
 
@@ -15,6 +16,16 @@ it('signs out after a confirmation', async () => {
 
   await screen.findByRole('button', { name: 'Get code' });
   expect(api.getCalls('signOut')).toHaveLength(1);
+});
+
+it('erases the cached photos at sign-out', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await renderApp();
+  await pressProfileRow('Sign out');
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalledTimes(1));
 });
 
 it('deletes the account after a confirmation', async () => {

@@ -1,7 +1,14 @@
 import { apiRoutes } from '@pertinho/shared';
+import type { AppPage } from '../support/appPage';
 import { test } from '../support/fixtures';
 
 const LONG_NAME = 'Maria Aparecida dos Santos Albuquerque Figueiredo';
+
+/** The click waits until the sheet stops. A browser would scroll to a field that is still moving. */
+async function fillSheetField(app: AppPage, label: string, text: string): Promise<void> {
+  await app.getControl('textbox', label).click();
+  await app.fillField(label, text);
+}
 
 test('profile', async ({ openApp, passenger, t }) => {
   const app = await openApp(passenger);
@@ -20,7 +27,7 @@ test('profile', async ({ openApp, passenger, t }) => {
   await app.pressButton(t('common.cancel'));
 
   await app.pressButton(new RegExp(`^${t('account.name')}`));
-  await app.fillField(t('account.name'), LONG_NAME);
+  await fillSheetField(app, t('account.name'), LONG_NAME);
   await app.captureScreen('account-name');
 
   await app.pressButton(t('common.close'));
@@ -57,7 +64,7 @@ test('trusted contacts', async ({ openApp, passenger, t }) => {
   await app.captureScreen('account-contacts-empty');
 
   await app.pressButton(t('account.contacts.add'));
-  await app.fillField(t('account.name'), LONG_NAME);
+  await fillSheetField(app, t('account.name'), LONG_NAME);
   await app.fillField(t('account.phone'), passenger.phone);
   await app.pressButton(t('common.save'));
   await app.captureScreen('account-contact-refused');

@@ -103,7 +103,11 @@ test('availability', async ({ openApp, driver, server, landmarks, t }) => {
   await app.expectText(t('driver.availability.description.online'));
   await app.captureScreen('driver-home-online');
 
-  await app.updateSettings({ isGpsOff: true });
+  await app.updateSettings({ locationPermission: 'approximate' });
+  await app.expectText(t('driver.delivery.permissionApproximate.title'));
+  await app.captureScreen('driver-home-approximate');
+
+  await app.updateSettings({ locationPermission: 'granted', isGpsOff: true });
   await app.expectText(t('driver.delivery.gpsOff.title'));
   await app.captureScreen('driver-home-gps-off');
 

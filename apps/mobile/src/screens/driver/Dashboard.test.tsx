@@ -114,6 +114,26 @@ describe('notices', () => {
     ).toBeOnTheScreen();
   });
 
+  it('omit that warning while going online would still show the prompt', async () => {
+    const services = createFakeDeviceServices();
+    services.notifications.permission = { status: 'denied', canAskAgain: true };
+
+    await renderDriverApp({}, services);
+
+    await screen.findByText('You are offline');
+    expect(screen.queryByText(/requests might be missed/)).toBeNull();
+  });
+
+  it("repeat the prompt for an online driver's notifications while the system allows it", async () => {
+    const services = createFakeDeviceServices();
+    services.notifications.permission = { status: 'denied', canAskAgain: true };
+    await renderDriverApp({ driverProfile: createDriverProfile({ online: true }) }, services);
+
+    await pressButton('Turn on notifications');
+
+    expect(services.notifications.permission.status).toBe('granted');
+  });
+
   it('explain that three expired offers set the driver offline', async () => {
     const driverProfile = createDriverProfile({ offlineReason: 'offersExpired' });
 

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MapSheet } from '../../components/MapSheet';
 import { Notice } from '../../components/Notice';
-import { useDeviceServices } from '../../device/DeviceServicesContext';
-import { useAppState } from '../../hooks/useAppState';
 import { useUserCity } from '../../hooks/useUserCity';
 import { HomeMap } from '../../map/HomeMap';
 import { useOwnPosition } from '../../map/useOwnPosition';
@@ -13,25 +11,8 @@ import { EmergencyNotice } from '../ride/EmergencyNotice';
 import { AvailabilityCard } from './AvailabilityCard';
 import { DeliveryNotice } from './DeliveryNotice';
 import { DriverTopBar } from './DriverTopBar';
+import { NotificationWarning } from './NotificationWarning';
 import { TodayFigures } from './TodayFigures';
-
-function NotificationWarning() {
-  const { t } = useTranslation();
-  const { notifications } = useDeviceServices();
-  const isDenied = useAppState((state) => state.notificationPermission?.status === 'denied');
-  if (!isDenied) return null;
-
-  return (
-    <Notice
-      icon="bell-off-outline"
-      message={t('driver.availability.notificationsDenied')}
-      action={{
-        label: t('driver.availability.enableNotifications'),
-        onPress: () => notifications.openSettings(),
-      }}
-    />
-  );
-}
 
 /** The home screen of an approved driver who has no ride. */
 export function Dashboard({ profile }: { profile: DriverProfile }) {

@@ -8,5 +8,11 @@ export function RejectionNotice() {
   const profile = useAppState((state) => state.driverProfile);
   if (profile?.approval !== 'rejected' || !profile.rejectReason) return null;
 
-  return <Notice tone="error" title={t('common.reason')} message={profile.rejectReason} />;
+  return (
+    <Notice
+      tone="error"
+      title={t('driver.approval.rejected.reason')}
+      message={profile.rejectReason}
+    />
+  );
 }

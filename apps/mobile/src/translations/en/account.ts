@@ -17,7 +17,7 @@ export const account: Translations['account'] = {
   },
   reapproval: {
     title: 'You will need approval again',
-    message: 'If you change your name or photo, you can go online only after a new approval.',
+    message: 'If you change your name or photo, we will review it before you can go online.',
     confirm: 'Change anyway',
   },
   city: {
@@ -25,7 +25,7 @@ export const account: Translations['account'] = {
     change: 'Change city',
     saved: 'City updated.',
     useLocation: 'Use my location',
-    locationUse: 'It lets us suggest your city.',
+    locationUse: 'This helps us find your city.',
     current: 'You are here',
     unservedTitle: 'Not served here yet',
     unservedMessage: 'Choose the city where you will use Pertinho.',

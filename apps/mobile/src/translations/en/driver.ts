@@ -21,7 +21,7 @@ export const driver: Translations['driver'] = {
     },
     cpf: 'CPF',
     licenceNumber: "Driver's licence number",
-    licenceNumberHint: 'The 11 digits in the "Nº registro" field.',
+    licenceNumberHint: 'The 11 digits in the “Nº registro” field.',
     category: 'Category',
     make: 'Make',
     model: 'Model',
@@ -29,13 +29,14 @@ export const driver: Translations['driver'] = {
     year: 'Year',
     plate: 'Plate',
     reapproval:
-      'If you change your vehicle or documents, you can go online only after a new approval.',
+      'If you change your vehicle or documents, you will need approval again before going online.',
   },
   photo: {
     face: { title: 'Face photo', hint: 'Facing the camera, with no cap or sunglasses.' },
     licence: { title: 'Licence photo', hint: 'Unfolded, whole and free of glare.' },
-    vehicle: { title: 'Vehicle photo', hint: 'All of it, with the plate in view.' },
+    vehicle: { title: 'Vehicle photo', hint: 'The whole vehicle, with the plate in view.' },
     add: 'Add a photo',
+    chooseAnother: 'Choose another',
     uploaded: 'Uploaded',
     replace: 'Tap to replace it.',
     required: 'This photo is missing.',
@@ -49,6 +50,7 @@ export const driver: Translations['driver'] = {
     rejected: {
       title: 'Application not approved',
       message: 'Correct what is described below and send it again.',
+      reason: 'What to correct',
       action: 'Correct and resubmit',
     },
   },
@@ -61,9 +63,9 @@ export const driver: Translations['driver'] = {
     },
     description: {
       offline: 'Go online to get requests',
-      connecting: 'Starting your location',
+      connecting: 'Turning on your location',
       online: 'Waiting for requests',
-      interrupted: 'Your position is not arriving',
+      interrupted: 'Your position is not being sent',
       unapproved: 'Awaiting approval',
     },
     offersExpired:
@@ -88,7 +90,7 @@ export const driver: Translations['driver'] = {
     },
     gpsOff: {
       title: 'GPS is off',
-      message: "Turn on your phone's location to work.",
+      message: 'Without it, nobody can see where you are.',
       action: 'Turn on GPS',
     },
     permissionDenied: {
@@ -144,7 +146,7 @@ export const driver: Translations['driver'] = {
   payment: {
     title: 'Collect from {{name}}',
     instruction: {
-      pix: 'Receive it on your key',
+      pix: 'Share your Pix key',
       card: 'Use your card terminal',
       cash: 'Collect it in person',
     },

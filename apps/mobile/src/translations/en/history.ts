@@ -30,7 +30,7 @@ export const history: Translations['history'] = {
   details: {
     title: 'Ride details',
     chat: 'View the chat',
-    chatHint: 'The messages of this ride',
+    chatHint: 'Messages from this ride',
   },
   summary: {
     completed: 'Ride completed',

@@ -24,7 +24,7 @@ export const account = {
     change: 'Trocar de cidade',
     saved: 'Cidade atualizada.',
     useLocation: 'Usar minha localização',
-    locationUse: 'Com ela, sugerimos a sua cidade.',
+    locationUse: 'Assim encontramos a sua cidade.',
     current: 'Você está aqui',
     unservedTitle: 'Ainda não atendemos onde você está',
     unservedMessage: 'Escolha a cidade em que você vai usar o Pertinho.',

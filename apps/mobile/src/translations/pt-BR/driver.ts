@@ -11,7 +11,7 @@ export const driver = {
     },
     vehicle: {
       title: 'Seu veículo',
-      description: 'É assim que o passageiro reconhece você na rua.',
+      description: 'É por ele que o passageiro reconhece você.',
     },
     photos: {
       title: 'Suas fotos',
@@ -19,7 +19,7 @@ export const driver = {
     },
     cpf: 'CPF',
     licenceNumber: 'Número da CNH',
-    licenceNumberHint: 'São os 11 dígitos do campo "Nº registro".',
+    licenceNumberHint: 'São os 11 dígitos do campo “Nº registro”.',
     category: 'Categoria',
     make: 'Marca',
     model: 'Modelo',
@@ -34,6 +34,7 @@ export const driver = {
     licence: { title: 'Foto da CNH', hint: 'Aberta, inteira e sem reflexo.' },
     vehicle: { title: 'Foto do veículo', hint: 'Inteiro, com a placa visível.' },
     add: 'Adicionar foto',
+    chooseAnother: 'Escolher outra',
     uploaded: 'Enviada',
     replace: 'Toque para trocar.',
     required: 'Falta esta foto.',
@@ -47,6 +48,7 @@ export const driver = {
     rejected: {
       title: 'Cadastro não aprovado',
       message: 'Corrija o que foi apontado e envie de novo.',
+      reason: 'O que corrigir',
       action: 'Corrigir e reenviar',
     },
   },
@@ -86,7 +88,7 @@ export const driver = {
     },
     gpsOff: {
       title: 'GPS desligado',
-      message: 'Ligue a localização do celular para trabalhar.',
+      message: 'Sem o GPS, ninguém vê onde você está.',
       action: 'Ligar o GPS',
     },
     permissionDenied: {

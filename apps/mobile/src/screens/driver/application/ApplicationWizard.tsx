@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -9,6 +9,7 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { spacing } from '../../../themes';
 import { DocumentFields } from './DocumentFields';
 import { PhotoTile } from './PhotoTile';
@@ -29,17 +30,8 @@ function WizardHeader({ wizard: { stepIndex, showPreviousStep }, title }: Wizard
   const hasPreviousStep = stepIndex > 0;
   const stepCount = APPLICATION_STEPS.length;
   const progressText = t('driver.application.progress', { number: stepIndex + 1, stepCount });
-  const handleBackPress = useEffectEvent(() => {
-    showPreviousStep();
-    return true;
-  });
   useAnnouncement(progressText);
-
-  useEffect(() => {
-    if (!isFocused || !hasPreviousStep) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isFocused, hasPreviousStep]);
+  useBackButton(showPreviousStep, isFocused && hasPreviousStep);
 
   return (
     <>
@@ -61,7 +53,7 @@ function WizardHeader({ wizard: { stepIndex, showPreviousStep }, title }: Wizard
 }
 
 interface ApplicationWizardProps extends WizardHeaderProps {
-  /** Shown above the fields of the first step. */
+  /** Shown above the fields of the current step. */
   notice?: ReactNode;
   onSubmit: () => unknown;
 }
@@ -95,7 +87,7 @@ export function ApplicationWizard({ wizard, title, notice, onSubmit }: Applicati
         <AppText variant="heading">{t(`driver.application.${step}.title`)}</AppText>
         <AppText color="onSurfaceVariant">{t(`driver.application.${step}.description`)}</AppText>
       </View>
-      {step === 'documents' && notice}
+      {notice}
       {step === 'documents' && <DocumentFields form={form} onSubmit={showNextStep} />}
       {step === 'vehicle' && <VehicleFields form={form} onSubmit={showNextStep} />}
       {step === 'photos' &&
@@ -107,5 +99,5 @@ export function ApplicationWizard({ wizard, title, notice, onSubmit }: Applicati
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.screen, paddingVertical: spacing.tiny },
   progressBar: { flex: 1 },
-  heading: { gap: 2 },
+  heading: { gap: 2, paddingVertical: spacing.tiny },
 });

@@ -41,7 +41,9 @@ export function DriverApplicationScreen({ navigation }: ScreenProps<'DriverAppli
       <ApplicationWizard
         wizard={wizard}
         title={t('driver.application.editTitle')}
-        notice={isApproved ? <Notice message={warning} /> : <RejectionNotice />}
+        notice={
+          isApproved && wizard.stepIndex === 0 ? <Notice message={warning} /> : <RejectionNotice />
+        }
         onSubmit={handleSubmit}
       />
       <UnsavedChangesGuard hasChanges={wizard.hasChanges} />

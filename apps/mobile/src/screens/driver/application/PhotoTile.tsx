@@ -3,11 +3,10 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../../api/apiError';
+import { isRefusal } from '../../../api/apiError';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
 import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet';
 import { Pill } from '../../../components/Pill';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -56,18 +55,43 @@ function PhotoStatus({ field: { kind, upload, isUploaded, fieldError } }: { fiel
   );
 }
 
+/** A photo that the server refused must be replaced. After any other failure it is sent again. */
+function UploadFailure({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const message = isRefusal(error) ? error.message : t('common.photo.uploadFailed');
+  useAnnouncement(message);
+
+  return (
+    <>
+      <AppText variant="caption" color="error">
+        {message}
+      </AppText>
+      {isRefusal(error) ? (
+        <Pill tone="error" icon="camera-outline" label={t('driver.photo.chooseAnother')} />
+      ) : (
+        <Pill tone="error" icon="refresh" label={t('common.retry')} />
+      )}
+    </>
+  );
+}
+
 export function PhotoTile({ field }: { field: PhotoField }) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   const { kind, source, upload, fieldError } = field;
   const title = t(`driver.photo.${kind}.title`);
 
+  function handlePress() {
+    if (upload.error && !isRefusal(upload.error)) upload.retryUpload();
+    else if (!upload.isUploading) setIsPicking(true);
+  }
+
   return (
     <>
       <Card
         aria-busy={upload.isUploading}
-        style={[styles.tile, fieldError && styles.invalid]}
-        onPress={() => setIsPicking(!upload.isUploading)}
+        style={[styles.tile, (fieldError || upload.error) && styles.invalid]}
+        onPress={handlePress}
       >
         <View style={styles.preview}>
           <Icon name={PHOTO_ICONS[kind]} size={38} color="onPrimaryContainer" />
@@ -78,17 +102,9 @@ export function PhotoTile({ field }: { field: PhotoField }) {
         </View>
         <View style={styles.text}>
           <AppText variant="title">{title}</AppText>
-          <PhotoStatus field={field} />
+          {upload.error ? <UploadFailure error={upload.error} /> : <PhotoStatus field={field} />}
         </View>
       </Card>
-      {upload.error && (
-        <Notice
-          tone="error"
-          title={t('common.photo.uploadFailed')}
-          message={getErrorMessage(upload.error)}
-          action={{ label: t('common.retry'), onPress: upload.retryUpload }}
-        />
-      )}
       {isPicking && (
         <PhotoSourceSheet
           title={title}

@@ -11,15 +11,30 @@ async function fetchPage(path: string, environment?: Record<string, string>) {
   return { url, headers: Object.fromEntries(response.headers), html: await response.text() };
 }
 
+function listAssetPaths(html: string): string[] {
+  return html.match(/(?<=")\/[^"]+\.(js|css|svg)(?=")/g) ?? [];
+}
+
 it.each(ALL_PATHS)('serves every file that %s refers to', async (path) => {
   const { url, html } = await fetchPage(path);
 
-  const assetPaths = html.match(/\/assets\/[^"]+/g) ?? [];
   const responses = await Promise.all(
-    assetPaths.map((asset) => fetch(url + asset, { method: 'HEAD' })),
+    listAssetPaths(html).map((asset) => fetch(url + asset, { method: 'HEAD' })),
   );
 
   expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200]));
+});
+
+it('serves a script compressed, for browsers to keep', async () => {
+  const { url, html } = await fetchPage(SHARE_PATH);
+  const scriptPath = listAssetPaths(html).find((path) => path.endsWith('.js'));
+
+  const { headers } = await fetch(url + scriptPath, { headers: { 'Accept-Encoding': 'br' } });
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': 'public, max-age=31536000, immutable',
+  });
 });
 
 it.each(ALL_PATHS)('allows %s no third party and no inline code', async (path) => {

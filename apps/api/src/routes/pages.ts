@@ -58,6 +58,9 @@ export function createPageRouter({ config }: AppContext): Router {
     'Cache-Control': 'no-store',
     'X-Robots-Tag': 'noindex',
   });
-  router.use('/assets', express.static(join(WEB_DIRECTORY, 'assets')));
+  router.use(
+    '/assets',
+    express.static(join(WEB_DIRECTORY, 'assets'), { immutable: true, maxAge: '1y' }),
+  );
   return router;
 }

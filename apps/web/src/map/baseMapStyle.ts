@@ -123,7 +123,7 @@ export function createBaseMapStyle(apiUrl: string, cityId: string): StyleSpecifi
         minzoom: BASE_MAP_TILES.minZoom,
         maxzoom: BASE_MAP_TILES.maxZoom,
         attribution:
-          '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap</a>',
+          '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap</a> · IBGE',
       },
     },
     layers: [

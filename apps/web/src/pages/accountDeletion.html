@@ -4,9 +4,9 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title data-text="pageTitle">Excluir conta · Pertinho</title>
-    <link rel="icon" href="/assets/icon.svg" />
-    <link rel="stylesheet" href="/assets/styles/document.css" />
-    <script type="module" src="/assets/accountDeletion.js"></script>
+    <link rel="icon" href="/src/icon.svg" />
+    <link rel="stylesheet" href="/src/styles/document.css" />
+    <script type="module" src="/src/accountDeletion/main.ts"></script>
   </head>
   <body>
     <header><span class="wordmark">pertinho</span></header>

@@ -4,8 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Aviso de privacidade · Pertinho</title>
-    <link rel="icon" href="/assets/icon.svg" />
-    <link rel="stylesheet" href="/assets/styles/document.css" />
+    <link rel="icon" href="/src/icon.svg" />
+    <link rel="stylesheet" href="/src/styles/document.css" />
   </head>
   <body>
     <header><span class="wordmark">pertinho</span></header>

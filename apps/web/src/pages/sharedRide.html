@@ -7,9 +7,9 @@
     <meta name="robots" content="noindex" />
     <meta name="description" content="Acompanhe esta corrida no mapa, sem instalar nada." />
     <title data-text="pageTitle">Corrida ao vivo · Pertinho</title>
-    <link rel="icon" href="/assets/icon.svg" />
-    <link rel="stylesheet" href="/assets/styles/sharedRide.css" />
-    <script type="module" src="/assets/sharedRide.js"></script>
+    <link rel="icon" href="/src/icon.svg" />
+    <link rel="stylesheet" href="/src/styles/sharedRide.css" />
+    <script type="module" src="/src/sharedRide/main.ts"></script>
   </head>
   <body>
     <header id="top-bar"><span class="wordmark">pertinho</span></header>
@@ -26,7 +26,10 @@
 
       <div id="ride" hidden>
         <div id="map"></div>
-        <p id="map-unavailable" data-text="mapUnavailable" hidden></p>
+        <div id="map-unavailable" hidden>
+          <p data-text="mapUnavailable"></p>
+          <a href="" class="link-button" data-text="reload"></a>
+        </div>
         <section id="sheet">
           <button id="recenter" type="button" hidden>
             <svg viewBox="0 0 24 24" aria-hidden="true"><path id="recenter-icon" /></svg>

@@ -8,7 +8,8 @@ const portugueseTexts = {
     privacy: 'Privacidade',
     plate: 'Placa',
     coordinates: 'Posição para informar à polícia',
-    mapUnavailable: 'O mapa não abriu neste navegador. Os dados abaixo continuam ao vivo.',
+    mapUnavailable: 'O mapa não abriu. Você ainda acompanha a corrida abaixo.',
+    reload: 'Tentar de novo',
   },
   notices: {
     loading: { title: 'Abrindo a corrida…', body: '' },
@@ -58,7 +59,8 @@ const englishTexts: SharedRideTexts = {
     privacy: 'Privacy',
     plate: 'Plate',
     coordinates: 'Position to give the police',
-    mapUnavailable: 'The map did not open in this browser. The details below are still live.',
+    mapUnavailable: 'The map did not open. You can still follow the ride below.',
+    reload: 'Try again',
   },
   notices: {
     loading: { title: 'Opening the ride…', body: '' },

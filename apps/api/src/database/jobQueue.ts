@@ -15,3 +15,13 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
     [name, JSON.stringify(payload), new Date(options.runAtMs), options.jobKey],
   );
 }
+
+/** Releases the jobs of each worker that has held one since before `lockedBeforeMs`. */
+export async function unlockJobs(database: Database, lockedBeforeMs: number): Promise<void> {
+  // The daily purge is the only job that a live worker can hold for long.
+  await database.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+     FROM graphile_worker.jobs WHERE locked_at < $1 AND task_identifier <> 'purgeExpiredData'`,
+    [new Date(lockedBeforeMs)],
+  );
+}

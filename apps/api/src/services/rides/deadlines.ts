@@ -4,8 +4,8 @@ import type { Database } from '../../database/pool';
 const BACKUP_JOB_DELAY_MS = 5_000;
 
 /**
- * Schedules the ride's job `name` at `runAtMs`, in place of its previous schedule. graphile-worker
- * keeps the job of a killed process locked for 4 hours, so a second job backs up the first.
+ * Schedules the ride's job `name` at `runAtMs`, in place of its previous schedule. The job of a
+ * killed process stays locked for up to 2 minutes, so a second job backs up the first.
  */
 export async function scheduleDeadline(
   transaction: Database,

@@ -1,7 +1,7 @@
 import { apiRoutes, type Ride } from '@pertinho/shared';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { callApi, connectSocket, type TestSocket } from '../../../test/apiClient';
-import { startLoopbackProxy } from '../../../test/loopbackProxy';
+import { startServerBehindDatabaseProxy } from '../../../test/databaseProxy';
 import { createOfferedRide, respondToOffer, sendCommand } from '../../../test/rideActions';
 import { createRide } from '../../../test/rideFactories';
 import {
@@ -35,15 +35,6 @@ async function startServerWithRoutingSpy() {
   const routingEngine = { ...testRoutingEngine, findRoute };
   const server = await startTestServer({ routingEngine, logger: createLogger('silent') });
   return { server, findRoute };
-}
-
-async function startServerBehindDatabaseProxy() {
-  const { context } = await startTestServer();
-  const databaseUrl = new URL(context.config.DATABASE_URL);
-  const proxy = await startLoopbackProxy(Number(databaseUrl.port || 5432));
-  databaseUrl.host = new URL(proxy.url).host;
-  const environment = { DATABASE_URL: databaseUrl.href };
-  return { server: await startTestServer({ environment, logger: createLogger('silent') }), proxy };
 }
 
 describe("a leg's route", () => {

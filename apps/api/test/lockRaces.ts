@@ -5,7 +5,10 @@ import type { TestServer } from './testServer';
 
 const LOCK_WAIT_TIMEOUT_MS = 10_000;
 
-async function waitForBlockedQueries({ context }: TestServer, queryCount: number): Promise<void> {
+export async function waitForBlockedQueries(
+  { context }: TestServer,
+  queryCount: number,
+): Promise<void> {
   await vi.waitUntil(
     async () => {
       const { rows } = await context.pool.query(

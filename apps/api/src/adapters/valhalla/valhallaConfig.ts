@@ -1,5 +1,6 @@
 import type { ValhallaConfig } from '@valhallajs/valhallajs';
-// The service sections of `valhalla_build_config`, with memory reservations sized for one city.
+// The service sections of `valhalla_build_config`, with memory reservations and the matrix search
+// (`costmatrix.max_iterations`) sized for one city.
 // The package's own getConfig() needs Python and fails on an argument that it passes.
 import serviceConfig from './serviceConfig.json' with { type: 'json' };
 

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { CityDefinition } from '../../database/repositories/cities';
 import { parseCityFile } from './cityFile';
@@ -18,6 +18,9 @@ export interface CityData {
   cnefeAddresses: CnefeAddress[];
 }
 
+// IBGE names a file after its municipality's code, as in 4101408_APUCARANA.csv.
+const IBGE_FILE_NAME = /^\d{7}_.+\.(csv|zip)$/i;
+
 const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 
 async function parseFile<Result>(
@@ -32,6 +35,20 @@ async function parseFile<Result>(
   }
 }
 
+async function readAddresses(cityDirectory: string, city: CityDefinition): Promise<CnefeAddress[]> {
+  const file = join(cityDirectory, CITY_FILE_NAMES.addresses);
+  if (existsSync(file)) {
+    return parseFile(file, (content) => parseCnefeFile(utf8Decoder.decode(content), city));
+  }
+  const ibgeFileName = (await readdir(cityDirectory)).find((name) => IBGE_FILE_NAME.test(name));
+  if (ibgeFileName) {
+    throw new Error(
+      `${file}: the file does not exist; give this name to the CSV of ${ibgeFileName}`,
+    );
+  }
+  return [];
+}
+
 /** Reads and validates the files of a city. An error's message names the file and the cause. */
 export async function readCityDirectory(cityDirectory: string): Promise<CityData> {
   const city = await parseFile(join(cityDirectory, CITY_FILE_NAMES.city), (content) =>
@@ -40,9 +57,5 @@ export async function readCityDirectory(cityDirectory: string): Promise<CityData
   const features = await parseFile(join(cityDirectory, CITY_FILE_NAMES.map), (content) =>
     parseOsmFile(content, city),
   );
-  const addressFile = join(cityDirectory, CITY_FILE_NAMES.addresses);
-  const cnefeAddresses = existsSync(addressFile)
-    ? await parseFile(addressFile, (content) => parseCnefeFile(utf8Decoder.decode(content), city))
-    : [];
-  return { city, features, cnefeAddresses };
+  return { city, features, cnefeAddresses: await readAddresses(cityDirectory, city) };
 }

@@ -1,4 +1,4 @@
-import { readdir, readFile, readlink, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, readlink, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSampleCity, writeTemporaryCity } from '../../../test/sampleCity';
@@ -171,6 +171,15 @@ describe('a wrong file', () => {
     await expect(importSampleCity(await startTestServer(), cityFields)).rejects.toThrow(
       expectedMessage,
     );
+  });
+
+  it("is refused when the addresses still have IBGE's file name", async () => {
+    const cityDirectory = await writeTemporaryCity(createSampleCity());
+    await rename(join(cityDirectory, 'addresses.csv'), join(cityDirectory, '2900000_AMOSTRA.csv'));
+
+    const result = importDirectory(await startTestServer(), cityDirectory);
+
+    await expect(result).rejects.toThrow(/addresses.csv: .*2900000_AMOSTRA.csv/);
   });
 
   it('is named when it is missing', async () => {

@@ -1,4 +1,4 @@
-import { apiRoutes, type Alert } from '@pertinho/shared';
+import { apiRoutes, type Alert, type RideReview } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -13,7 +13,7 @@ import { useApiQuery } from '../../../hooks/apiHooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../themes';
 import { OperatorTopBar } from '../OperatorTopBar';
-import { CancellationNotice } from '../rides/CancellationNotice';
+import { formatCancelReason } from '../rides/cancelReason';
 import { EndedRideCards } from '../rides/EndedRideCards';
 import { PartiesCard } from '../rides/PartiesCard';
 import { usePolling } from '../usePolling';
@@ -21,7 +21,7 @@ import { formatAlertSummary } from './alertSummary';
 import { EmergencyAlert } from './EmergencyAlert';
 import { useMarkHandled } from './useMarkHandled';
 
-function AlertSummaryCard({ alert }: { alert: Alert }) {
+function AlertSummaryCard({ alert, review }: { alert: Alert; review: RideReview | undefined }) {
   const { t } = useTranslation();
   const comment = alert.rating?.comment;
 
@@ -34,8 +34,11 @@ function AlertSummaryCard({ alert }: { alert: Alert }) {
         {formatAlertSummary(alert)}
       </AppText>
       {comment ? <AppText color="onDark">“{comment}”</AppText> : null}
+      {review?.ride.cancelledBy && <AppText color="onDark">{formatCancelReason(review)}</AppText>}
       {alert.kind === 'cancelledBeforeQueuedStart' && (
-        <AppText color="onDark">{t('operator.alerts.queuedStart')}</AppText>
+        <AppText variant="caption" color="onDarkVariant">
+          {t('operator.alerts.queuedStart')}
+        </AppText>
       )}
       {alert.handled && <Pill tone="success" icon="check" label={t('operator.alerts.handled')} />}
     </Card>
@@ -63,8 +66,7 @@ function AlertDetails({ alert }: { alert: Alert }) {
         )
       }
     >
-      <AlertSummaryCard alert={alert} />
-      {review && <CancellationNotice review={review} />}
+      <AlertSummaryCard alert={alert} review={review} />
       <PartiesCard ride={alert.ride} statuses={review} />
       <QueryContent query={reviewQuery}>{(data) => <EndedRideCards review={data} />}</QueryContent>
     </Screen>

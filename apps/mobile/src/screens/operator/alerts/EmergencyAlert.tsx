@@ -1,5 +1,6 @@
 import {
   apiRoutes,
+  getFirstName,
   POLICE_PHONE,
   type Alert,
   type MapInsets,
@@ -16,16 +17,19 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { MapSheet } from '../../../components/MapSheet';
 import { Pill } from '../../../components/Pill';
+import { CATEGORY_ICONS } from '../../../components/rideIcons';
 import { Row } from '../../../components/Row';
 import { TopBar } from '../../../components/TopBar';
 import { useDeviceServices } from '../../../device/DeviceServicesContext';
-import { formatDateTime } from '../../../formatting/dates';
+import { formatDay, formatTime } from '../../../formatting/dates';
 import { formatAge } from '../../../formatting/quantities';
 import { useApiQuery } from '../../../hooks/apiHooks';
+import { useAppClient } from '../../../hooks/AppClientContext';
 import { useMapInsets } from '../../../hooks/useMapInsets';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { PositionMap } from '../../../map/PositionMap';
 import { radii, shadows, spacing } from '../../../themes';
+import { getOtherParty } from '../../history/endedRide';
 import { PartiesCard } from '../rides/PartiesCard';
 import { RideEndpointsMap } from '../rides/RideEndpointsMap';
 import { useCityName } from '../useCityName';
@@ -49,7 +53,10 @@ function PositionAddress({ position: { lat, lng } }: { position: Position }) {
 
 function EmergencyHeading({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
-  const time = formatDateTime(alert.createdAtMs, undefined);
+  const day = formatDay(alert.createdAtMs, undefined, useAppClient().getNowMs());
+  const time = formatTime(alert.createdAtMs, undefined);
+  // A call or a suspension could reveal the alert to the person who is the danger.
+  const otherName = getOtherParty(alert.ride, alert.raisedBy)?.name;
   const cityName = useCityName(alert.ride.cityId);
 
   return (
@@ -68,7 +75,10 @@ function EmergencyHeading({ alert }: { alert: Alert }) {
         </AppText>
       )}
       <AppText variant="caption" color="onSurfaceVariant">
-        {t('operator.alerts.raisedAt', { time })}
+        {day}, {time}
+        {otherName
+          ? ` · ${t('operator.alerts.hiddenFrom', { name: getFirstName(otherName) })}`
+          : null}
       </AppText>
     </View>
   );
@@ -138,7 +148,7 @@ export function EmergencyAlert({
     <Button
       variant="secondary"
       size="small"
-      icon="map-marker-path"
+      icon={CATEGORY_ICONS[alert.ride.category]}
       label={t('operator.alerts.viewRide')}
       style={styles.rideButton}
       onPress={() => navigation.navigate('RideReview', { rideId: alert.ride.id })}

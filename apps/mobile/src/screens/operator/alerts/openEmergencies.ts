@@ -4,9 +4,14 @@ import type { AppClient } from '../../../services/types';
 
 const OPEN_ALERTS_INPUT = { query: { state: 'open' } } as const;
 
-/** Returns the unhandled emergencies, newest first. Socket events keep them current. */
+// Socket events report each change. This covers a network that blocks the socket.
+const FALLBACK_POLL_INTERVAL_MS = 15_000;
+
+/** Returns the unhandled emergencies, newest first. */
 export function useOpenEmergencies(): Alert[] {
-  const { items } = useApiList(apiRoutes.listAlerts, OPEN_ALERTS_INPUT);
+  const { items } = useApiList(apiRoutes.listAlerts, OPEN_ALERTS_INPUT, {
+    refetchInterval: FALLBACK_POLL_INTERVAL_MS,
+  });
   return items.filter((alert) => alert.kind === 'emergency');
 }
 

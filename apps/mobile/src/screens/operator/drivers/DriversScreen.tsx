@@ -51,10 +51,13 @@ export function DriversScreen() {
   const { t } = useTranslation();
   const [approval, setApproval] = useState<Approval>('pending');
   const query = useApiList(apiRoutes.listDrivers, { query: { approval } });
+  // The first tab's counts stay on the screen while another tab loads.
+  const pendingQuery = useApiList(apiRoutes.listDrivers, { query: { approval: 'pending' } });
+  const counts = (query.firstPage ?? pendingQuery.firstPage)?.countByApproval;
   const options = approvalSchema.options.map((value) => ({
     value,
     label: t(`operator.drivers.tabs.${value}`),
-    count: query.firstPage?.countByApproval[value],
+    count: counts?.[value],
   }));
 
   return (

@@ -1,4 +1,4 @@
-import { formatCents, type Category, type FareRule } from '@pertinho/shared';
+import type { Category, FareRule } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { CATEGORY_ICONS } from '../../../components/rideIcons';
 import { colors, radii, spacing } from '../../../themes';
-import { RATE_NAMES } from './fareForm';
+import { formatAmountText, RATE_NAMES } from './fareForm';
 
 interface FareRuleCardProps {
   category: Category;
@@ -41,7 +41,7 @@ export function FareRuleCard({ category, rule, onPress }: FareRuleCardProps) {
       {rule && (
         <View style={styles.rates}>
           {RATE_NAMES.map((name) => (
-            <View key={name}>
+            <View key={name} style={styles.rate}>
               <AppText variant="caption" color="onSurfaceVariant">
                 {t(`operator.fares.${name}.short`)}
               </AppText>
@@ -49,7 +49,10 @@ export function FareRuleCard({ category, rule, onPress }: FareRuleCardProps) {
                 variant="figureSmall"
                 color={rule.active ? 'onPrimaryContainer' : 'onSurfaceVariant'}
               >
-                {formatCents(rule[name])}
+                <AppText variant="pill" color="onSurfaceVariant">
+                  {'R$ '}
+                </AppText>
+                {formatAmountText(rule[name])}
               </AppText>
             </View>
           ))}
@@ -63,11 +66,11 @@ const styles = StyleSheet.create({
   rates: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: 6,
+    gap: spacing.tiny,
     paddingHorizontal: 10,
     paddingVertical: spacing.small,
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
+  rate: { minWidth: '23%' },
 });

@@ -19,7 +19,7 @@ export const fareFormSchema = rateTextsSchema.extend({
   active: ruleFields.active,
 });
 
-function formatAmountText(amountCents: number | undefined): string {
+export function formatAmountText(amountCents: number | undefined): string {
   return amountCents === undefined ? '' : (amountCents / 100).toFixed(2).replace('.', ',');
 }
 

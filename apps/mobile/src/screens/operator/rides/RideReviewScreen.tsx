@@ -1,5 +1,6 @@
 import { apiRoutes, isRideActive } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { useApiQuery } from '../../../hooks/apiHooks';
@@ -8,7 +9,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { mergeSnapshots } from '../../../store/rideUpdates';
 import { OperatorTopBar } from '../OperatorTopBar';
 import { usePolling } from '../usePolling';
-import { CancellationNotice } from './CancellationNotice';
+import { formatCancelReason } from './cancelReason';
 import { EndedRideCards } from './EndedRideCards';
 import { PartiesCard } from './PartiesCard';
 import { WatchedRide } from './WatchedRide';
@@ -30,7 +31,13 @@ export function RideReviewScreen({ route: { params } }: ScreenProps<'RideReview'
       <QueryContent query={query}>
         {(review) => (
           <>
-            <CancellationNotice review={review} />
+            {review.ride.cancelledBy && (
+              <Notice
+                icon="close-circle-outline"
+                title={t(`ride.ended.${review.ride.cancelledBy}`)}
+                message={formatCancelReason(review)}
+              />
+            )}
             <PartiesCard ride={review.ride} statuses={review} />
             <EndedRideCards review={review} />
           </>

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   SAMPLE_INTERVAL_MS,
   apiRoutes,
+  createRouteLine,
   decodePolyline,
+  getPositionAtOffset,
   type Address,
   type Category,
   type LocationSample,
@@ -49,6 +51,14 @@ export async function sendRideCommand(
 export function uploadPosition(session: ApiSession, sample: Position & Partial<LocationSample>) {
   const samples = [{ ts: Date.now(), accuracyM: 8, ...sample }];
   return session.callRoute(apiRoutes.uploadSamples, { body: { samples } });
+}
+
+/** Uploads a sample of a moving vehicle at `offsetM` along the route of the driver's ride. */
+export async function uploadRoutePosition(driver: ApiSession, offsetM: number, accuracyM = 8) {
+  const { snapshot } = await driver.callRoute(apiRoutes.getUserState);
+  if (!snapshot?.route) throw new Error(`Driver ${driver.phone} has no ride with a route`);
+  const line = createRouteLine(decodePolyline(snapshot.route.polyline));
+  await uploadPosition(driver, { ...getPositionAtOffset(line, offsetM), speedMps: 6, accuracyM });
 }
 
 export async function setDriverOnline(driver: ApiSession, position: Position): Promise<void> {

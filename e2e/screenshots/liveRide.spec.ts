@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { LOCATION_TIMEOUT_MS, apiRoutes } from '@pertinho/shared';
 import {
-  LOCATION_TIMEOUT_MS,
-  apiRoutes,
-  createRouteLine,
-  decodePolyline,
-  getPositionAtOffset,
-} from '@pertinho/shared';
-import type { ApiSession } from '../../dev/seed/apiSession';
-import { createAcceptedRide, sendRideCommand, uploadPosition } from '../../dev/seed/scriptedRide';
+  createAcceptedRide,
+  sendRideCommand,
+  uploadPosition,
+  uploadRoutePosition,
+} from '../../dev/seed/scriptedRide';
 import { test } from '../support/fixtures';
-
-async function uploadRoutePosition(driver: ApiSession, offsetM: number, accuracyM = 8) {
-  const { snapshot } = await driver.callRoute(apiRoutes.getUserState);
-  const line = createRouteLine(decodePolyline(snapshot?.route?.polyline ?? ''));
-  await uploadPosition(driver, { ...getPositionAtOffset(line, offsetM), speedMps: 6, accuracyM });
-}
 
 test('the connection states of an approach', async ({ openApp, rideScript, landmarks, t }) => {
   const { passenger, driver } = rideScript;

@@ -47,7 +47,7 @@ test("operator's alerts", async ({ openApp, server, operator, rideScript, t }) =
   await app.captureScreen('operator-alerts');
 
   await app.getText(t('operator.alerts.kind.cancelledAfterStart')).click();
-  await app.expectText(t('ride.ended.driver'));
+  await app.expectText(t('ride.cancelReason.unsafe'));
   await app.captureScreen('operator-alert-cancellation');
   await app.pressButton(t('operator.alerts.markHandled'));
   await waitForToast(app, t('operator.alerts.handledToast'));

@@ -94,7 +94,7 @@ export function AccountScreen({ route: { params } }: ScreenProps<'Account'>) {
     );
   }
 
-  const canReview = user && driverProfile && user.status !== 'deleted';
+  const canReview = user && driverProfile?.approval === 'pending' && user.status !== 'deleted';
   return (
     <Screen
       header={header}

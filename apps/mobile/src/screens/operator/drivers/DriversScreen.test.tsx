@@ -3,7 +3,7 @@ import { createApplicant, createVehicle } from '../../../../test/fixtures';
 import { fillField, openDrawerRow, pressButton, pressControl } from '../../../../test/renderApp';
 import { renderOperatorApp } from '../../../../test/renderOperatorApp';
 
-const CONFLICT = { code: 'APPLICATION_CHANGED', message: 'Changed.' } as const;
+const CONFLICT = { code: 'APPLICATION_CHANGED', message: 'Changed or already reviewed.' } as const;
 
 async function renderReview() {
   const app = await renderOperatorApp({ accounts: [createApplicant()] });
@@ -66,6 +66,18 @@ it('reloads and explains an application that changed', async () => {
 
   expect(await screen.findByText('XYZ9A87')).toBeOnTheScreen();
   expect(screen.getByRole('alert', { name: /changed during your review/ })).toBeOnTheScreen();
+});
+
+it('explains an application that another operator has decided', async () => {
+  const { api, data } = await renderReview();
+  data.accounts = [createApplicant({ approval: 'rejected', rejectReason: 'Blurred photo' })];
+  api.setError('approveDriver', CONFLICT);
+
+  await pressButton('Approve');
+  await pressButton('Approve driver');
+
+  expect(await screen.findByRole('alert', { name: CONFLICT.message })).toBeOnTheScreen();
+  expect(await screen.findByRole('alert', { name: 'Blurred photo' })).toBeOnTheScreen();
 });
 
 it('sends the version that was seen, not one that loaded behind the dialog', async () => {

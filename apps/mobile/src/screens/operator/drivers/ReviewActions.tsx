@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
-import { showToast } from '../../../components/toasts';
+import { showErrorToast, showToast } from '../../../components/toasts';
 import { useAppClient } from '../../../hooks/AppClientContext';
 import { spacing } from '../../../themes';
 import { DecisionSheet } from '../DecisionSheet';
@@ -28,7 +28,6 @@ export function ReviewActions({ user, profile }: { user: User; profile: DriverPr
   const navigation = useNavigation();
   const { callRoute, queryClient } = useAppClient();
   const [initialVersion] = useState(profile.version);
-  const [hasConflict, setHasConflict] = useState(false);
   const [decision, setDecision] = useState<Decision | null>(null);
   const name = getFirstName(user.name);
   const params = { userId: user.id };
@@ -42,32 +41,31 @@ export function ReviewActions({ user, profile }: { user: User; profile: DriverPr
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       if (!hasErrorCode(error, 'APPLICATION_CHANGED')) throw error;
-      setHasConflict(true);
+      // Not rethrown, so that the dialog closes and uncovers the reloaded application.
+      showErrorToast(error);
     }
     invalidateRoutes(queryClient, REVIEW_ROUTES);
   }
 
   return (
     <>
-      {(hasConflict || profile.version !== initialVersion) && (
+      {profile.version !== initialVersion && (
         <Notice icon="sync" message={t('operator.drivers.changed')} />
       )}
-      {profile.approval === 'pending' && (
-        <Row gap={spacing.small}>
-          <Button
-            variant="dangerSecondary"
-            label={t('operator.drivers.reject.action')}
-            style={styles.reject}
-            onPress={() => setDecision({ action: 'reject', version: profile.version })}
-          />
-          <Button
-            icon="check"
-            label={t('operator.drivers.approve.action')}
-            style={styles.approve}
-            onPress={() => setDecision({ action: 'approve', version: profile.version })}
-          />
-        </Row>
-      )}
+      <Row gap={spacing.small}>
+        <Button
+          variant="dangerSecondary"
+          label={t('operator.drivers.reject.action')}
+          style={styles.reject}
+          onPress={() => setDecision({ action: 'reject', version: profile.version })}
+        />
+        <Button
+          icon="check"
+          label={t('operator.drivers.approve.action')}
+          style={styles.approve}
+          onPress={() => setDecision({ action: 'approve', version: profile.version })}
+        />
+      </Row>
       {decision?.action === 'approve' && (
         <ConfirmDialog
           icon="account-check-outline"

@@ -51,8 +51,10 @@ export function FareConfirmation({
           const fareCents = calculateSampleFareCents(rule, trip);
           const previousFareCents = calculateSampleFareCents(previousRule ?? rule, trip);
           return (
-            <Row key={trip.distanceM} accessible style={styles.sample}>
-              <AppText variant="label">{formatSampleTrip(trip)}</AppText>
+            <Row key={trip.distanceM} accessible>
+              <AppText variant="label" style={styles.trip}>
+                {formatSampleTrip(trip)}
+              </AppText>
               <View style={styles.fares}>
                 <AppText variant="figure" color={isUnusual ? 'error' : 'onPrimaryContainer'}>
                   {formatCents(fareCents)}
@@ -73,6 +75,6 @@ export function FareConfirmation({
 
 const styles = StyleSheet.create({
   samples: { gap: spacing.small },
-  sample: { flexWrap: 'wrap', rowGap: 0 },
-  fares: { flexGrow: 1, alignItems: 'flex-end' },
+  trip: { flex: 1 },
+  fares: { alignItems: 'flex-end' },
 });

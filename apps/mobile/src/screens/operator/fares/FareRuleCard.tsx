@@ -1,6 +1,6 @@
 import type { Category, FareRule } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
@@ -24,6 +24,7 @@ function RuleStatePill({ rule }: Pick<FareRuleCardProps, 'rule'>) {
 
 export function FareRuleCard({ category, rule, onPress }: FareRuleCardProps) {
   const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
 
   return (
     <Card onPress={onPress}>
@@ -41,7 +42,7 @@ export function FareRuleCard({ category, rule, onPress }: FareRuleCardProps) {
       {rule && (
         <View style={styles.rates}>
           {RATE_NAMES.map((name) => (
-            <View key={name} style={styles.rate}>
+            <View key={name} style={{ minWidth: hasLargeText ? '48%' : '23%' }}>
               <AppText variant="caption" color="onSurfaceVariant">
                 {t(`operator.fares.${name}.short`)}
               </AppText>
@@ -72,5 +73,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  rate: { minWidth: '23%' },
 });

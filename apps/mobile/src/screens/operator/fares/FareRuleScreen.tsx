@@ -8,7 +8,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -34,6 +34,9 @@ import {
   TYPICAL_TRIP,
 } from './sampleFares';
 
+// Scaled with the text, so that large text gets one column and no digit is cut off.
+const MIN_RATE_FIELD_WIDTH = 140;
+
 /** `rates` is undefined while an amount is missing or invalid. */
 function SampleFare({ rates, previousRates }: { rates?: FareRates; previousRates?: FareRates }) {
   const { t } = useTranslation();
@@ -58,6 +61,7 @@ function SampleFare({ rates, previousRates }: { rates?: FareRates; previousRates
 
 export function FareRuleScreen({ navigation, route }: ScreenProps<'FareRule'>) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { city, category, rule: previousRule } = route.params;
   const params = { cityId: city.id, category };
   const form = useSchemaForm(fareFormSchema, getFareFormValues(previousRule));
@@ -119,7 +123,7 @@ export function FareRuleScreen({ navigation, route }: ScreenProps<'FareRule'>) {
             selectTextOnFocus
             enterKeyHint="next"
             submitBehavior="submit"
-            style={styles.rate}
+            style={[styles.rate, { minWidth: MIN_RATE_FIELD_WIDTH * fontScale }]}
             onSubmitEditing={() => form.setFocus(RATE_NAMES[index + 1] ?? 'searchRadiusKm')}
           />
         ))}

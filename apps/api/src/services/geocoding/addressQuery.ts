@@ -15,7 +15,7 @@ const IGNORED_PARTS = [
   new RegExp(`\\b${REFERENCE.source}.*`),
   /[,-]\s*bra[sz]il\W*$/,
   /\b(cep\W*)?\d{2}\.?\d{3}-?\d{3}\b/g,
-  /(?<=.)\b(ap|apt|apto|apartamento|bl|bloco|sala|qd|quadra|lt|lote)\W*\d+[a-z]?\b/g,
+  /(?<=.)\b(ap|apt|apto|apartamento|bl|bloco|sala|qd|quadra|lt|lote|km)\W*\d+[a-z]?\b/g,
   /(?<=\d.*)\bcasa\W*\d+[a-z]?\b/g,
   /\bs\/?n\b|\bfundos\b/g,
   /(?<!^(r|rua|av|avenida|tv|travessa)\W+)\b(n|no|nr|num|numero|(?<=.)casa)\W*(?=\d)/g,
@@ -27,6 +27,8 @@ export interface QueryReading {
   houseNumber?: number;
   /** The letter after the house number, as in "120A". */
   houseLetter?: string;
+  /** Set when a street can match only a reading that has the house number. */
+  excludesStreets?: boolean;
 }
 
 type IsKnownWord = (word: string) => boolean;
@@ -56,12 +58,15 @@ function readHouseNumberAt(terms: Term[], index: number): QueryReading | undefin
   return { terms: terms.toSpliced(index, houseLetter ? 2 : 1), houseNumber, houseLetter };
 }
 
-function listReadings(allTerms: Term[]): QueryReading[] {
-  const terms = allTerms.slice(0, MAX_TERM_COUNT);
-  const houseNumberReadings = terms.flatMap(
-    (_term, index) => readHouseNumberAt(terms, index) ?? [],
-  );
-  return [{ terms }, ...houseNumberReadings.slice(0, MAX_HOUSE_NUMBER_READING_COUNT)];
+/** The punctuation of `text` tells the street "rua b15" from the house "rua b, 15". */
+function listReadings(text: string, terms: Term[]): QueryReading[] {
+  const joinedNumbers = text.match(/(?<=\b[a-z]{1,2})\d+/g)?.map(Number) ?? [];
+  const houseNumberReadings = terms
+    .flatMap((_term, index) => readHouseNumberAt(terms, index) ?? [])
+    .filter(({ houseNumber }, index) => houseNumber !== joinedNumbers[index])
+    .slice(0, MAX_HOUSE_NUMBER_READING_COUNT);
+  const excludesStreets = houseNumberReadings.length > 0 && /,\s*\d+\b(?! d[eo] )/.test(text);
+  return [{ terms, excludesStreets }, ...houseNumberReadings];
 }
 
 export function parseAddressQuery(text: string, isKnownWord: IsKnownWord): QueryReading[] {
@@ -75,5 +80,6 @@ export function parseAddressQuery(text: string, isKnownWord: IsKnownWord): Query
   const terms = parseTerms(cleanText);
   // What looks like a compound may be a typo: "saltiago" is Santiago, not "sal" and "Tiago".
   const splitTerms = terms.flatMap((term) => splitCompound(term, isKnownWord));
-  return (splitTerms.length > terms.length ? [terms, splitTerms] : [terms]).flatMap(listReadings);
+  const termLists = splitTerms.length > terms.length ? [terms, splitTerms] : [terms];
+  return termLists.flatMap((list) => listReadings(cleanText, list.slice(0, MAX_TERM_COUNT)));
 }

@@ -16,8 +16,8 @@ function requestSearch(passenger: TestUser, text: string) {
   return callApi(passenger, apiRoutes.searchAddresses, { query: { text } });
 }
 
-async function searchSampleCity(text: string) {
-  const passenger = await createSampleCityPassenger(await startTestServer());
+async function searchSampleCity(text: string, files = createSampleCity()) {
+  const passenger = await createSampleCityPassenger(await startTestServer(), files);
   return (await requestSearch(passenger, text)).body;
 }
 
@@ -37,6 +37,7 @@ describe('searching for a name', () => {
     ['an abbreviated saint', 'n. sra. da conceicao', 'Rua Nossa Senhora da Conceição'],
     ['a former name', 'estrada boiadeira', AVENUE],
     ['a category', 'rodoviaria', 'Terminal Governador Lima'],
+    ['a kilometre mark', 'av beira rio km 5', 'Avenida Beira Rio'],
     ['a number as the name', 'rua 120', 'Rua 120'],
     ['a spelled number', 'rua quinze', 'Rua 15'],
     ['the city and state', 'hospital, Amostra - BA', 'Hospital Municipal'],
@@ -127,12 +128,24 @@ describe('searching for a house number', () => {
   });
 });
 
+it.each([
+  ['rua b15', 'Rua B15'],
+  ['rua b, 15', 'Rua B, 15'],
+  ['rua b15, 15', 'Rua B15, 15'],
+])('tells a numbered name from a house number in "%s"', async (text, expectedLabel) => {
+  const files = createSampleCity();
+  files.map.ways.push(createSampleRoad('Rua B', 2400), createSampleRoad('Rua B15', 2700));
+
+  const results = await searchSampleCity(text, files);
+
+  expect(results[0]?.label).toBe(expectedLabel);
+});
+
 describe('a street that the map and the CNEFE name differently', () => {
-  async function searchWithRoad(roadName: string, text: string) {
+  function searchWithRoad(roadName: string, text: string) {
     const files = createSampleCity();
     files.map.ways.push(createSampleRoad(roadName, 3000));
-    const passenger = await createSampleCityPassenger(await startTestServer(), files);
-    return (await requestSearch(passenger, text)).body;
+    return searchSampleCity(text, files);
   }
 
   it("has the CNEFE's house numbers under the map's name", async () => {

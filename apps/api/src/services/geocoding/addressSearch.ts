@@ -35,7 +35,7 @@ export function createAddressSearch(database: Database): SearchAddresses {
     return index;
   }
 
-  return async (cityId, text) => {
+  return async function searchAddresses(cityId, text): Promise<AddressResult[]> {
     const importId = await findAddressImportId(database, cityId);
     if (importId === undefined) return [];
     const index = await getIndex(cityId, importId);
@@ -44,8 +44,12 @@ export function createAddressSearch(database: Database): SearchAddresses {
     const requests = matches.flatMap(({ entryIndex, reading: { houseNumber } }) =>
       houseNumber ? { entryIndex, houseNumber } : [],
     );
-    const knownNumbers =
-      requests.length > 0 ? await listAdjacentHouseNumbers(database, importId, requests) : [];
-    return selectResults(matches, knownNumbers);
+    if (requests.length === 0) return selectResults(matches, []);
+
+    const knownNumbers = await listAdjacentHouseNumbers(database, importId, requests);
+    // A re-import that committed during this search has deleted the numbers of `importId`.
+    const isIndexStale =
+      knownNumbers.length === 0 && (await findAddressImportId(database, cityId)) !== importId;
+    return isIndexStale ? searchAddresses(cityId, text) : selectResults(matches, knownNumbers);
   };
 }

@@ -1,7 +1,12 @@
 import { memoize, orderBy, sumBy } from 'es-toolkit';
 import type { QueryReading } from './addressQuery';
 import { isNumeral, type Term } from './addressTerms';
-import type { IndexedEntry, IndexedTerm, SearchIndex } from './searchIndex';
+import {
+  listComparableTerms,
+  type IndexedEntry,
+  type IndexedTerm,
+  type SearchIndex,
+} from './searchIndex';
 import { getTermSimilarity } from './termSimilarity';
 
 const GENERIC_WORD_WEIGHT = 0.25;
@@ -19,7 +24,7 @@ const SCORE_WEIGHTS = {
   nameCoverage: 0.2,
   nameStart: 0.05,
   termOrder: 0.05,
-  numberedName: 0.13,
+  numberedName: 0.09,
   importance: 0.2,
   alias: -0.1,
   omittedCode: -0.1,
@@ -51,7 +56,7 @@ function getBestSimilarity(similarities: Float32Array, terms: IndexedTerm[]): nu
 function createTypedTerm(index: SearchIndex, typed: Term): TypedTerm {
   const similarities = new Float32Array(index.termsByText.size);
   const similarTerms: IndexedTerm[] = [];
-  for (const term of index.termsByText.values()) {
+  for (const term of listComparableTerms(index, typed)) {
     const similarity = getTermSimilarity(typed, term);
     similarities[term.termIndex] = similarity;
     if (similarity > 0) similarTerms.push(term);
@@ -167,7 +172,8 @@ export function matchEntries(index: SearchIndex, readings: QueryReading[]): Entr
   for (const reading of readings) {
     const typedTerms = reading.terms.map(getTypedTerm);
     for (const candidate of listCandidates(typedTerms)) {
-      if (reading.houseNumber && candidate.entry.kind !== 'street') continue;
+      const isStreet = candidate.entry.kind === 'street';
+      if (isStreet ? reading.excludesStreets : reading.houseNumber) continue;
       for (const name of candidate.names) {
         const nameScore = scoreName(typedTerms, candidate, name);
         if (nameScore > (bestReadings.get(candidate)?.nameScore ?? 0)) {

@@ -1,4 +1,4 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, sortBy, uniq } from 'es-toolkit';
 import type { AddressEntry } from '../../database/repositories/addresses';
 import { parseTerms, type Term } from './addressTerms';
 
@@ -21,8 +21,41 @@ export interface IndexedEntry {
 
 export interface SearchIndex {
   termsByText: Map<string, IndexedTerm>;
+  termsByLookupKey: Map<string, IndexedTerm[]>;
   /** The city's name and state, which people add to any address. */
   cityTerms: IndexedTerm[];
+}
+
+/** Returns each pair among the first three letters. One typo leaves one of the pairs intact. */
+function listLetterPairs([first = '', second = '', third = '']: string): string[] {
+  return third ? [first + second, first + third, second + third] : [first + second];
+}
+
+function listLookupKeys({ text, canonical, phoneticKey }: Term): string[] {
+  return [canonical, phoneticKey, ...listLetterPairs(text), ...listLetterPairs(canonical)];
+}
+
+function groupByLookupKey(terms: Iterable<IndexedTerm>): Map<string, IndexedTerm[]> {
+  const termsByLookupKey = new Map<string, IndexedTerm[]>();
+  for (const term of terms) {
+    for (const key of new Set([
+      ...listLookupKeys(term),
+      term.text.charAt(0),
+      term.canonical.charAt(0),
+    ])) {
+      const group = termsByLookupKey.get(key) ?? [];
+      group.push(term);
+      termsByLookupKey.set(key, group);
+    }
+  }
+  return termsByLookupKey;
+}
+
+/** Returns the small share of the city's terms that `typed` could mean. */
+export function listComparableTerms(index: SearchIndex, typed: Term): Set<IndexedTerm> {
+  return new Set(
+    uniq(listLookupKeys(typed)).flatMap((key) => index.termsByLookupKey.get(key) ?? []),
+  );
 }
 
 export function createSearchIndex(entries: AddressEntry[], cityName: string): SearchIndex {
@@ -47,5 +80,6 @@ export function createSearchIndex(entries: AddressEntry[], cityName: string): Se
     const indexedEntry = { entry, entryIndex, names, keywords, detail };
     for (const term of new Set(keywords.concat(...names))) term.entries.push(indexedEntry);
   }
-  return { termsByText, cityTerms: indexText(cityName) };
+  const cityTerms = indexText(cityName);
+  return { termsByText, termsByLookupKey: groupByLookupKey(termsByText.values()), cityTerms };
 }

@@ -22,17 +22,6 @@ function isTransposition(typed: string, word: string): boolean {
   return word.slice(index) === swappedPair + typed.slice(index + 2);
 }
 
-/** One typo leaves one of the first two letters among the first two. */
-function hasCommonStart(typed: string, word: string): boolean {
-  const first = typed.charCodeAt(0);
-  const second = typed.charCodeAt(typed.length > 1 ? 1 : 0);
-  const wordFirst = word.charCodeAt(0);
-  const wordSecond = word.charCodeAt(word.length > 1 ? 1 : 0);
-  return (
-    first === wordFirst || first === wordSecond || second === wordFirst || second === wordSecond
-  );
-}
-
 function getTypoSimilarity(typed: string, word: string): number {
   if (typed.length < MIN_LENGTH_FOR_ONE_TYPO || word.length < typed.length - 2) return 0;
 
@@ -54,8 +43,6 @@ export function getTermSimilarity(typed: Term, term: Term): number {
   if (typed.phoneticKey === term.phoneticKey && typed.text.length >= MIN_LENGTH_FOR_HOMOPHONE) {
     return SIMILARITY.homophone;
   }
-  // This rejects most of a city's words before any costly comparison.
-  if (!hasCommonStart(typed.text, term.text)) return 0;
   if (!term.text.startsWith(typed.text) && !term.canonical.startsWith(typed.text)) {
     return typed.isCode && term.isCode ? 0 : getTypoSimilarity(typed.text, term.text);
   }

@@ -1,3 +1,4 @@
+import { isInsideCity } from '@pertinho/shared';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -10,6 +11,7 @@ import { TopBar } from '../../components/TopBar';
 import { useAppState } from '../../hooks/useAppState';
 import { useMapInsets } from '../../hooks/useMapInsets';
 import { useUserCity } from '../../hooks/useUserCity';
+import { HomeMap } from '../../map/HomeMap';
 import { RouteMap } from '../../map/RouteMap';
 import type { ScreenProps } from '../../navigation/types';
 import { selectHasActiveRide } from '../../store/rideSelectors';
@@ -51,12 +53,16 @@ export function QuoteScreen({ navigation, route: { params: draft } }: ScreenProp
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <RouteMap
-        {...draft}
-        polyline={quote?.polyline}
-        destinationLabel={isMapSmall ? undefined : draft.destination.label}
-        insets={isMapSmall ? { ...insets, top: insets.top - sizes.topBar } : insets}
-      />
+      {isInsideCity(city, draft.pickup) && isInsideCity(city, draft.destination) ? (
+        <RouteMap
+          {...draft}
+          polyline={quote?.polyline}
+          destinationLabel={isMapSmall ? undefined : draft.destination.label}
+          insets={isMapSmall ? { ...insets, top: insets.top - sizes.topBar } : insets}
+        />
+      ) : (
+        <HomeMap defaultCenter={city.center} ownPosition={null} insets={insets} />
+      )}
       <TopBar variant="floating" />
       {quote ? (
         <QuoteSheet

@@ -8,10 +8,17 @@ import { deviceLog, settings } from './device/phoneState';
 import { SimulatedGps } from './device/simulatedGps';
 import { previewOptions } from './previewOptions';
 
+/** A browser scrolls a view that only clips, to reveal a control in an opening sheet. A phone does not. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof Element && getComputedStyle(target).overflow === 'hidden')
+    target.scrollTop = 0;
+}
+
 /** Starts the app's client on the browser's stand-ins, and returns the root component. */
 export function createPreviewApp() {
   // The bottom sheet's text input calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
 
   const gps = new SimulatedGps();
   const services = createBrowserServices(gps);

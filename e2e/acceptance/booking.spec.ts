@@ -52,11 +52,14 @@ test('acceptance check 2: each fare of a quote follows the formula', async ({
 }) => {
   const app = await openApp(passenger, landmarks.busStation);
 
-  const { distanceM, durationS } = await chooseDestination(app, 'shopping', /^Shopping Vale/);
+  const { distanceM, durationS } = await chooseDestination(app, 'posto trevo', /^Posto Trevo/);
 
   for (const category of ['moto', 'car', 'car_plus'] as const) {
-    const { baseCents, perKmCents, perMinCents } = SAMPLE_FARE_RATES[category];
-    const fareCents = baseCents + (perKmCents * distanceM) / 1000 + (perMinCents * durationS) / 60;
+    const { baseCents, perKmCents, perMinCents, minimumCents } = SAMPLE_FARE_RATES[category];
+    const fareCents = Math.max(
+      minimumCents,
+      baseCents + (perKmCents * distanceM) / 1000 + (perMinCents * durationS) / 60,
+    );
     const expectedAmount = (Math.round(fareCents / 10) / 10).toFixed(2).replace('.', ',');
     await expect(app.getControl('radio', CATEGORY_NAMES[category])).toContainText(
       `R$ ${expectedAmount}`,

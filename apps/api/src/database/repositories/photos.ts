@@ -30,16 +30,16 @@ export async function isOwnPhoto(
 }
 
 /**
- * Returns the JPEG to its owner and to an operator. Anyone else gets only the current profile photo
+ * Returns the photo to its owner and to an operator. Anyone else gets only the current profile photo
  * of a user with whom they had a ride.
  */
-export async function findVisibleJpeg(
+export async function findVisiblePhoto(
   database: Database,
   photoId: string,
   viewer: { userId: string; isOperator: boolean },
-): Promise<Buffer | undefined> {
-  const { rows } = await database.query<{ jpeg: Buffer }>(
-    `SELECT jpeg FROM photos JOIN users ON users.id = owner_id
+): Promise<{ jpeg: Buffer; ownerId: string } | undefined> {
+  const { rows } = await database.query<{ jpeg: Buffer; ownerId: string }>(
+    `SELECT jpeg, owner_id AS "ownerId" FROM photos JOIN users ON users.id = owner_id
      WHERE photos.id = $1 AND (owner_id = $2 OR $3 OR (
        users.photo_id = photos.id AND users.status <> 'deleted' AND EXISTS (
          SELECT 1 FROM rides
@@ -47,5 +47,5 @@ export async function findVisibleJpeg(
            OR (passenger_id = owner_id AND driver_id = $2))))`,
     [photoId, viewer.userId, viewer.isOperator],
   );
-  return rows[0]?.jpeg;
+  return rows[0];
 }

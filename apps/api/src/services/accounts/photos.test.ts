@@ -140,6 +140,7 @@ describe("fetching a driver's photo", () => {
     const suspendedOperator = await createOperator(server);
     await suspendAccount(operator, suspendedOperator.id);
     const unrelatedUser = await createPassenger(server);
+    await server.context.pool.query('UPDATE photos SET jpeg = $1', [JPEG]);
     const profile = await getDriverProfile(server.context.pool, driver.id);
     return { profile, passenger, driver, operator, suspendedOperator, unrelatedUser };
   }
@@ -159,6 +160,18 @@ describe("fetching a driver's photo", () => {
     const response = await getPhoto(viewers[viewer], profile[photo].id);
 
     expect(response.status).toBe(status);
+  });
+
+  it.each([
+    ['driver', 640],
+    ['operator', 640],
+    ['passenger', 192],
+  ] as const)('sends the %s a face that is %i pixels wide', async (viewer, expectedWidthPx) => {
+    const { profile, ...viewers } = await createViewers();
+
+    const { width } = await getStoredMetadata(viewers[viewer], profile.facePhoto.id);
+
+    expect(width).toBe(expectedWidthPx);
   });
 
   it('hides the face of a deleted driver from a past passenger', async () => {

@@ -2,7 +2,7 @@ import type { Photo, PhotoKind } from '@pertinho/shared';
 import type { BaseContext } from '../../context';
 import type { Database } from '../../database/pool';
 import type { Caller } from '../../database/repositories/callers';
-import { findVisibleJpeg, insertPhoto, isOwnPhoto } from '../../database/repositories/photos';
+import { findVisiblePhoto, insertPhoto, isOwnPhoto } from '../../database/repositories/photos';
 import { ForbiddenError, NotFoundError, ValidationError } from '../../errors/appErrors';
 import { DAY_MS } from '../durations';
 import { createStoredRateLimiter } from '../storedRateLimits';
@@ -12,6 +12,8 @@ const UPLOAD_LIMIT = { name: 'photoUpload', maxCount: 40, windowMs: DAY_MS };
 
 // An operator zooms in to read a licence.
 const MAX_SIDE_PX: Record<PhotoKind, number> = { face: 800, licence: 2000, vehicle: 1600 };
+// The other party sees only an avatar. The full photo would add half to a ride's mobile data.
+const AVATAR_SIDE_PX = 192;
 
 /** `readImage` is called only once the upload is allowed, so a refused body is never buffered. */
 export async function storePhoto(
@@ -34,9 +36,13 @@ export async function getPhotoJpeg(
   photoId: string,
 ): Promise<Buffer> {
   const isOperator = caller.role === 'operator' && !caller.isSuspended;
-  const jpeg = await findVisibleJpeg(context.pool, photoId, { userId: caller.userId, isOperator });
-  if (!jpeg) throw new NotFoundError();
-  return jpeg;
+  const photo = await findVisiblePhoto(context.pool, photoId, {
+    userId: caller.userId,
+    isOperator,
+  });
+  if (!photo) throw new NotFoundError();
+  if (isOperator || photo.ownerId === caller.userId) return photo.jpeg;
+  return encodePhoto(photo.jpeg, AVATAR_SIDE_PX);
 }
 
 /** Throws a ValidationError on `fieldName` unless the photo has that owner and kind. */

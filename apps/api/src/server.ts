@@ -10,6 +10,9 @@ import { createRealtimeServer } from './realtime/socketServer';
 import { createRoutePlanner } from './services/eta/routePlanner';
 import { createLiveTracking } from './services/stream/liveTracking';
 
+/** Every phone reconnects at once after a restart. Past Node's default of 511, Linux drops them. */
+const CONNECTION_BACKLOG = 4_096;
+
 export interface ServerDependencies extends Pick<
   BaseContext,
   'config' | 'logger' | 'clock' | 'smsGateway' | 'routingEngine'
@@ -49,7 +52,8 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const httpServer = createServer(createApp(context));
   realtimeServer.attach(httpServer, context);
   const jobRunner = await dependencies.startJobRunner(context);
-  await once(httpServer.listen(context.config.PORT, context.config.HOST), 'listening');
+  const { PORT, HOST } = context.config;
+  await once(httpServer.listen(PORT, HOST, CONNECTION_BACKLOG), 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,

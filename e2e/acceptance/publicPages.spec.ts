@@ -1,14 +1,9 @@
 import { apiRoutes, getFirstName, PAGE_PATHS } from '@pertinho/shared';
 import { expect, type Page, type Request } from '@playwright/test';
 import sharp from 'sharp';
-import { sendRideCommand } from '../../dev/seed/scriptedRide';
+import { sendRideCommand, uploadRoutePosition } from '../../dev/seed/scriptedRide';
 import { test } from '../support/fixtures';
-import {
-  openEmergencyLink,
-  openSharedRide,
-  requestDeletionCode,
-  uploadRoutePosition,
-} from '../support/publicPages';
+import { openEmergencyLink, openSharedRide, requestDeletionCode } from '../support/publicPages';
 
 const MAX_FIRST_VISIT_BYTES = 500_000;
 const MAX_VEHICLE_BRIGHTNESS = 40;

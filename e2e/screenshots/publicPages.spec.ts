@@ -5,15 +5,10 @@ import {
   type ConnectionState,
 } from '@pertinho/shared';
 import { expect, type Page } from '@playwright/test';
-import { sendRideCommand, uploadPosition } from '../../dev/seed/scriptedRide';
+import { sendRideCommand, uploadPosition, uploadRoutePosition } from '../../dev/seed/scriptedRide';
 import { AppPage } from '../support/appPage';
 import { test } from '../support/fixtures';
-import {
-  openEmergencyLink,
-  openSharedRide,
-  requestDeletionCode,
-  uploadRoutePosition,
-} from '../support/publicPages';
+import { openEmergencyLink, openSharedRide, requestDeletionCode } from '../support/publicPages';
 
 const POLL_URL = '**/shared-rides/*';
 

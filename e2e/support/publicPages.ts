@@ -1,25 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  apiRoutes,
-  createRouteLine,
-  decodePolyline,
-  getPositionAtOffset,
-  movePosition,
-  PAGE_PATHS,
-  type Ride,
-} from '@pertinho/shared';
+import { apiRoutes, movePosition, PAGE_PATHS, type Ride } from '@pertinho/shared';
 import { expect, type Page } from '@playwright/test';
 import type { DevServer } from '../../dev/devServer';
-import type { ApiSession } from '../../dev/seed/apiSession';
-import { createAcceptedRide, uploadPosition, type RideScript } from '../../dev/seed/scriptedRide';
+import { createAcceptedRide, type RideScript } from '../../dev/seed/scriptedRide';
 
 const CONTACT = { name: 'Lúcia Alves', phone: '+5564988880001' };
-
-export async function uploadRoutePosition(driver: ApiSession, offsetM: number, accuracyM = 8) {
-  const { snapshot } = await driver.callRoute(apiRoutes.getUserState);
-  const line = createRouteLine(decodePolyline(snapshot?.route?.polyline ?? ''));
-  await uploadPosition(driver, { ...getPositionAtOffset(line, offsetM), speedMps: 6, accuracyM });
-}
 
 async function openLiveLink(page: Page, url: string): Promise<void> {
   await page.goto(url);

@@ -107,6 +107,9 @@ function createLabelLayers(): LayerSpecification[] {
       minZoom: 14,
       color: COLORS.landmarkLabel,
       'text-max-width': 7,
+      // Below the point, so that a pin on the landmark does not cover its name.
+      'text-anchor': 'top',
+      'text-offset': [0, 0.9],
     }),
   ];
 }

@@ -22,6 +22,7 @@ function renderDetails(ride: LiveSharedRide, texts: SharedRideTexts): void {
   const driverName = ride.driverFirstName ?? texts.driver;
   const [initial = ''] = driverName;
   getElement('driver').hidden = !vehicle;
+  getElement('driver').classList.toggle('arrived', ride.status === 'driver_arrived' && !emergency);
   setText('driver-initial', initial);
   setText('driver-name', driverName);
   setText('vehicle', vehicle ? `${vehicle.make} ${vehicle.model} · ${vehicle.colour}` : '');

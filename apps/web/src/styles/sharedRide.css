@@ -176,6 +176,19 @@
   background: var(--accent);
 }
 
+#subtitle::first-letter {
+  text-transform: uppercase;
+}
+
+#driver.arrived {
+  border-color: var(--primary);
+  background: var(--primary-container);
+}
+
+#driver.arrived .badge {
+  background: var(--surface);
+}
+
 .emergency #title {
   color: var(--on-error-container);
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { isNumeral, normalizeText, parseTerms, type Term } from './addressTerms';
+import { MONTHS } from './addressVocabulary';
 
 const MAX_TERM_COUNT = 12;
 const MAX_HOUSE_NUMBER_READING_COUNT = 2;
@@ -47,9 +48,11 @@ function readHouseNumberAt(terms: Term[], index: number): QueryReading | undefin
   const [term, nextTerm] = terms.slice(index);
   if (!term || !isNumeral(term.text) || !HOUSE_NUMBER.test(term.canonical)) return undefined;
   const houseNumber = Number(term.canonical);
+  const isDate = houseNumber <= MAX_DAY_OF_MONTH && MONTHS.has(nextTerm?.text ?? '');
+  if (isDate) return undefined;
 
   if (index === 0) {
-    // A small leading number is the day in a name such as "7 de Setembro".
+    // A small leading number starts a name, such as "18 do Forte".
     const precedesName = nextTerm && (nextTerm.isGeneric || houseNumber > MAX_DAY_OF_MONTH);
     return precedesName ? { terms: terms.slice(1), houseNumber } : undefined;
   }

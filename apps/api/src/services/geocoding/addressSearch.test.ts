@@ -37,6 +37,7 @@ describe('searching for a name', () => {
     ['an abbreviated saint', 'n. sra. da conceicao', 'Rua Nossa Senhora da Conceição'],
     ['a former name', 'estrada boiadeira', AVENUE],
     ['a category', 'rodoviaria', 'Terminal Governador Lima'],
+    ['a date after the name', 'av beira rio, 7 de setembro', 'Avenida Beira Rio'],
     ['a kilometre mark', 'av beira rio km 5', 'Avenida Beira Rio'],
     ['a number as the name', 'rua 120', 'Rua 120'],
     ['a spelled number', 'rua quinze', 'Rua 15'],

@@ -15,6 +15,12 @@ export const GENERIC_WORDS = new Set(
   'rua avenida travessa alameda rodovia estrada viela beco acesso bairro setor'.split(' '),
 );
 
+export const MONTHS = new Set(
+  'janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro'.split(
+    ' ',
+  ),
+);
+
 /** Maps an abbreviation, or another form of a word such as its feminine, to the word. */
 export const ABBREVIATIONS = createWordMap({
   alameda: 'al',

@@ -39,6 +39,14 @@ async function backdateRide({ seedServer }: Cluster, durationMs: number): Promis
   return startMs;
 }
 
+/** Brings forward the expiry of the pending offer and its job, so that a test need not wait. */
+async function backdateOfferExpiry({ seedServer }: Cluster): Promise<void> {
+  await seedServer.context.pool.query(`
+    UPDATE ride_offers SET expires_at = sent_at;
+    SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+    FROM graphile_worker.jobs WHERE task_identifier = 'advanceSearch'`);
+}
+
 async function startClusterWithRide() {
   const cluster = await startClusterWithParties();
   const { ride } = await createRide(cluster.seedServer, 'in_progress', cluster);
@@ -176,6 +184,20 @@ describe('a driver and a passenger on different processes', { timeout: 120_000 }
 });
 
 describe('a process', { timeout: 120_000 }, () => {
+  it("continues a killed process's search when its offer expires", async () => {
+    const cluster = await startClusterWithParties();
+    const { seedServer, passenger, passengerProcess, driverProcess } = cluster;
+    const nextDriver = await createDriver(seedServer, { position: getTestPosition(-600, 0) });
+    const nextDriverSocket = await connectSocket({ ...nextDriver, url: driverProcess.url });
+    const { body: quote } = await requestQuote(passenger);
+    const { ride } = (await requestRide(passenger, { quoteId: quote.id })).body;
+    await passengerProcess.kill();
+
+    await backdateOfferExpiry(cluster);
+
+    expect(await nextDriverSocket.waitForEvent('offer:new')).toMatchObject({ rideId: ride.id });
+  });
+
   it('shuts down cleanly on SIGTERM while Redis is down', async () => {
     const { redis, driverProcess } = await startCluster();
     await redis.kill();

@@ -38,6 +38,7 @@ export class MapLibreRenderer implements MapRenderer {
   readonly map: MapLibreMap;
   private readonly sourceData = new Map<MapSourceId, FeatureCollection>();
   private labelMarkers: Marker[] = [];
+  private isPointerDown = false;
 
   constructor(options: MapLibreRendererOptions) {
     this.map = new MapLibreMap({
@@ -60,6 +61,10 @@ export class MapLibreRenderer implements MapRenderer {
       const isGesture = originalEvent !== undefined || this.map.scrollZoom.isZooming();
       options.onCameraChange({ center: { lat, lng }, zoom: this.map.getZoom() }, isGesture);
     });
+    const canvas = this.map.getCanvas();
+    for (const eventName of ['pointerdown', 'pointerup', 'pointerleave']) {
+      canvas.addEventListener(eventName, () => (this.isPointerDown = eventName === 'pointerdown'));
+    }
     // Unlike `load`, this event does not wait for tiles, which may never arrive.
     this.map.on('style.load', () => this.addLayers(options.spriteUrls));
   }
@@ -70,6 +75,8 @@ export class MapLibreRenderer implements MapRenderer {
   }
 
   moveCamera({ center, zoom }: MapCamera, { durationMs, easing }: CameraTransition): void {
+    // easeTo() would cancel a drag that has begun but has not yet moved the map.
+    if (this.isPointerDown) return;
     const easingOption = easing === 'linear' ? { easing: (progress: number) => progress } : {};
     this.map.easeTo({ center: toCoordinate(center), zoom, duration: durationMs, ...easingOption });
   }

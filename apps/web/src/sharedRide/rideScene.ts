@@ -1,4 +1,4 @@
-import { getCurrentLeg, MAP_ZOOM, type MapPin, type MapScene } from '@pertinho/shared';
+import { getCurrentLeg, MAP_ZOOM, type MapScene } from '@pertinho/shared';
 import type { RideView } from './rideView';
 import type { SharedRideTexts } from './texts';
 
@@ -19,7 +19,7 @@ export function createRideScene(view: RideView, texts: SharedRideTexts): MapScen
     };
   }
 
-  const pins: MapPin[] =
+  const pins: MapScene['pins'] =
     target && leg ? [{ variant: 'target', position: target, label: texts.legs[leg] }] : [];
   const category = ride.vehicle?.category ?? 'car';
   return {

@@ -12,7 +12,7 @@ import {
 } from './mapFeatures';
 import type { MapCamera, MapLabel } from './mapRenderer';
 
-export interface MapPin {
+interface MapPin {
   variant: DotVariant;
   position: Position;
   label?: string;

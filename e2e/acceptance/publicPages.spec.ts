@@ -8,10 +8,20 @@ import { openEmergencyLink, openSharedRide, requestDeletionCode } from '../suppo
 const MAX_FIRST_VISIT_BYTES = 500_000;
 const MAX_VEHICLE_BRIGHTNESS = 40;
 
-/** Returns the vehicle's centre on the screen. Nothing else on the map's canvas is as dark. */
+async function captureMapCanvas(page: Page): Promise<Buffer> {
+  // The page's security policy blocks the `style` option of screenshot().
+  await page.locator('canvas').evaluate((canvas) => {
+    canvas.style.visibility = 'visible';
+    document.body.style.visibility = 'hidden';
+  });
+  const screenshot = await page.screenshot();
+  await page.evaluate(() => document.body.style.removeProperty('visibility'));
+  return screenshot;
+}
+
+/** Returns the vehicle's position on the screen. Nothing else on the map's canvas is as dark. */
 async function locateVehicle(page: Page) {
-  const style = 'body { visibility: hidden } canvas { visibility: visible }';
-  const { data, info } = await sharp(await page.screenshot({ style }))
+  const { data, info } = await sharp(await captureMapCanvas(page))
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });

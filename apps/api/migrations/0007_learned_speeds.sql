@@ -16,6 +16,8 @@ CREATE TABLE segment_speeds (
   weight_m real NOT NULL,
   pace_s_per_m real NOT NULL,
   speed_mps real NOT NULL,
+  arrival_heading_deg real NOT NULL,
+  arrival_vote_count smallint NOT NULL,
   PRIMARY KEY (city_id, segment_key)
 );
 

@@ -9,8 +9,8 @@ export class RoutingError extends Error {
   }
 }
 
-export interface RouteOrigin extends Position {
-  /** The direction of a moving vehicle. It selects the road and the carriageway to start on. */
+export interface RouteEnd extends Position {
+  /** The direction of travel there, if known. It selects the road and the carriageway. */
   headingDeg?: number | null;
 }
 
@@ -19,13 +19,17 @@ export interface RoadPath {
   line: RouteLine;
   /** The engine's uncorrected driving time from the start to each position of `line`. */
   elapsedTimesS: number[];
+  /** The distance from the start to each traffic signal. */
+  signalOffsetsM: number[];
 }
 
 export interface RoutingEngine {
-  findRoute(cityId: string, origin: RouteOrigin, target: Position): Promise<RoadPath>;
+  findRoute(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath>;
+  /** Returns the route of `findRoute`, followed by up to two that are nearly as good. */
+  findRouteOptions(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath[]>;
   /**
    * Returns a path per origin, or null where there is none. It is faster than `findRoute` for each,
-   * but spreads a path's time evenly, and one origin with no road nearby fails the whole call.
+   * but one origin with no road nearby fails the whole call.
    */
   findApproaches(
     cityId: string,

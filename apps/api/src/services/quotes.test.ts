@@ -81,8 +81,10 @@ describe('POST /quotes', () => {
   });
 
   it('refuses two addresses that no road connects', async () => {
-    const findRoute = () => Promise.reject(new RoutingError('noRoute'));
-    const server = await startTestServer({ routingEngine: { ...testRoutingEngine, findRoute } });
+    const findRouteOptions = () => Promise.reject(new RoutingError('noRoute'));
+    const server = await startTestServer({
+      routingEngine: { ...testRoutingEngine, findRouteOptions },
+    });
 
     const response = await requestQuote(await createPassenger(server));
 

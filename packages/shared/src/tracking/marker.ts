@@ -19,8 +19,7 @@ import {
 import { createRouteLine, projectOntoLine, type RouteLine } from './routeLine';
 
 // Driving the marker over a longer distance would replay the past, so it jumps.
-const MAX_CORRECTION_M = 300;
-const MAX_CORRECTION_AFTER_TIMEOUT_M = 80;
+const MAX_CORRECTION_M = 120;
 
 /** The marker's whole motion from one update until it comes to rest. */
 export interface MarkerState {
@@ -49,15 +48,18 @@ function decodeRoute(
   return { ...route, line: createRouteLine(decodePolyline(route.polyline)) };
 }
 
+/** An unknown speed is also sent as 0, but with a forecast. */
+function isStationary({ speedMps, forecastM }: TrackingUpdate): boolean {
+  return speedMps === 0 && !forecastM?.[0];
+}
+
 /** Returns the keyframe that continues the motion of `state` on the line of `target`. */
 function getStartKeyframe(state: MarkerState, target: MarkerTarget, nowMs: number): MarkerKeyframe {
   const current = estimateMarkerPosition(state, nowMs);
   const expected = getTargetKeyframe(target, current.headingDeg);
   const hasTimedOut = nowMs - state.update.ts >= LOCATION_TIMEOUT_MS;
   const correctionM = getDistanceM(current, expected);
-  if (correctionM > (hasTimedOut ? MAX_CORRECTION_AFTER_TIMEOUT_M : MAX_CORRECTION_M)) {
-    return expected;
-  }
+  if (hasTimedOut || correctionM > MAX_CORRECTION_M) return expected;
   if (current.offsetM !== null && state.route?.line === target.line) {
     return { ...current, offsetM: current.offsetM };
   }
@@ -88,7 +90,7 @@ export function updateMarker(
       : { line: createRouteLine([update]), offsetM: 0, forecastM: [0] }),
     ageS: Math.max(0, nowMs - update.ts) / 1000,
     headingDeg: update.headingDeg,
-    canReverse: update.speedMps === 0 && state?.update.speedMps === 0,
+    canReverse: state !== null && isStationary(state.update) && isStationary(update),
   };
   const start = state ? getStartKeyframe(state, target, nowMs) : getTargetKeyframe(target, 0);
   return { update, route, startMs: nowMs, keyframes: planKeyframes(start, target) };

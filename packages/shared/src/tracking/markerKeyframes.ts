@@ -12,15 +12,18 @@ import { getBearingAtOffset, getPositionAtOffset, type RouteLine } from './route
 
 export const KEYFRAME_INTERVAL_S = 0.1;
 const MAX_KEYFRAME_COUNT = 300;
-const CORRECTION_TIME_S = 0.5;
-const MAX_GAP_SPEED_MPS = 25;
-const MAX_ACCELERATION_MPS2 = 8;
-const MAX_CATCH_UP_SPEED_MPS = 6;
-const MAX_CATCH_UP_TIME_S = 2;
+// Above a car's, because the marker has to make up for a change that it learns of seconds late.
+const MAX_ACCELERATION_MPS2 = 12;
 const MAX_SPEED_MPS = 40;
 const MAX_REVERSE_SPEED_MPS = 2;
 const MAX_TURN_RATE_DEG_PER_S = 120;
-const REST_TOLERANCE_M = 0.1;
+// The marker catches up at this speed above the vehicle's, unless that would take longer than this.
+const CATCH_UP_SPEED_MPS = 6;
+const CATCH_UP_TIME_S = 2;
+/** The last metres of a correction ease out over about this time. */
+const EASING_TIME_S = 0.4;
+const REST_SPEED_MPS = 0.05;
+const REST_TURN_DEG = 0.1;
 
 export interface MarkerKeyframe extends Position {
   headingDeg: number;
@@ -46,8 +49,8 @@ function getTargetOffsetM(target: MarkerTarget, elapsedS: number): number {
 }
 
 function getTargetSpeedMps(target: MarkerTarget, elapsedS: number): number {
-  const laterOffsetM = getTargetOffsetM(target, elapsedS + CORRECTION_TIME_S);
-  return (laterOffsetM - getTargetOffsetM(target, elapsedS)) / CORRECTION_TIME_S;
+  const laterOffsetM = getTargetOffsetM(target, elapsedS + EASING_TIME_S);
+  return (laterOffsetM - getTargetOffsetM(target, elapsedS)) / EASING_TIME_S;
 }
 
 function getTargetHeadingDeg({ line, headingDeg }: MarkerTarget, offsetM: number): number | null {
@@ -65,13 +68,20 @@ export function getTargetKeyframe(target: MarkerTarget, defaultHeadingDeg: numbe
   };
 }
 
-/** Returns the speed at which to close `errorM`. Only a large error justifies a high speed. */
-function getCorrectionSpeedMps(errorM: number): number {
-  const distanceM = Math.abs(errorM);
-  const brakingSpeedMps = Math.sqrt(2 * MAX_ACCELERATION_MPS2 * distanceM);
-  const speedMps = Math.min(distanceM / CORRECTION_TIME_S, brakingSpeedMps);
-  if (errorM < 0) return -speedMps;
-  return Math.min(speedMps, Math.max(MAX_CATCH_UP_SPEED_MPS, errorM / MAX_CATCH_UP_TIME_S));
+/** Returns the highest speed from which the marker can ease to a stop within `distanceM`. */
+function getClosingSpeedMps(distanceM: number): number {
+  return Math.min(distanceM / EASING_TIME_S, Math.sqrt(2 * MAX_ACCELERATION_MPS2 * distanceM));
+}
+
+/** Returns the vehicle's expected speed, raised if the marker is behind it and lowered if ahead. */
+function getDesiredSpeedMps(target: MarkerTarget, elapsedS: number, offsetM: number): number {
+  const lagM = getTargetOffsetM(target, elapsedS) - offsetM;
+  const correctionMps = Math.min(
+    Math.sign(lagM) * getClosingSpeedMps(Math.abs(lagM)),
+    Math.max(CATCH_UP_SPEED_MPS, lagM / CATCH_UP_TIME_S),
+  );
+  const speedMps = getTargetSpeedMps(target, elapsedS) + correctionMps;
+  return clampValue(speedMps, target.canReverse ? -MAX_REVERSE_SPEED_MPS : 0, MAX_SPEED_MPS);
 }
 
 function approachSpeed(speedMps: number, desiredSpeedMps: number): number {
@@ -79,40 +89,40 @@ function approachSpeed(speedMps: number, desiredSpeedMps: number): number {
   return clampValue(desiredSpeedMps, speedMps - maxChangeMps, speedMps + maxChangeMps);
 }
 
-function approachHeading(headingDeg: number, desiredHeadingDeg: number | null): number {
+function limitTurnDeg(headingDeg: number, desiredHeadingDeg: number): number {
   const maxTurnDeg = MAX_TURN_RATE_DEG_PER_S * KEYFRAME_INTERVAL_S;
-  const turnDeg = getTurnDeg(headingDeg, desiredHeadingDeg ?? headingDeg);
-  return normalizeHeadingDeg(headingDeg + clampValue(turnDeg, -maxTurnDeg, maxTurnDeg));
+  return clampValue(getTurnDeg(headingDeg, desiredHeadingDeg), -maxTurnDeg, maxTurnDeg);
 }
 
+/**
+ * Simulates the marker from `start` until it rests. It moves along the target's line, and
+ * meanwhile closes any gap to that line, such as the one that a new route leaves.
+ */
 export function planKeyframes(start: MarkerKeyframe, target: MarkerTarget): MarkerKeyframe[] {
-  const startOnLine = getPositionAtOffset(target.line, start.offsetM);
-  const gapBearingDeg = getBearingDeg(startOnLine, start);
-  const minSpeedMps = target.canReverse ? -MAX_REVERSE_SPEED_MPS : 0;
+  const { line } = target;
   const forecastEndS = (target.forecastM.length - 1) * FORECAST_STEP_S - target.ageS;
-  const keyframes = [start];
-  let { offsetM, speedMps, headingDeg } = start;
+  const startOnLine = getPositionAtOffset(line, start.offsetM);
+  const gapBearingDeg = getBearingDeg(startOnLine, start);
   let gapM = getDistanceM(startOnLine, start);
-  let gapSpeedMps = 0;
+  // Off the route there is no line to move along, so the marker's speed goes into the gap.
+  let gapSpeedMps = line.lengthM > 0 ? 0 : Math.abs(start.speedMps);
+  let { offsetM, speedMps, headingDeg } = start;
+
+  const keyframes = [start];
   while (keyframes.length < MAX_KEYFRAME_COUNT) {
     const elapsedS = (keyframes.length - 1) * KEYFRAME_INTERVAL_S;
-    const errorM = getTargetOffsetM(target, elapsedS) - offsetM;
-    const desiredSpeedMps = getTargetSpeedMps(target, elapsedS) + getCorrectionSpeedMps(errorM);
-    speedMps = approachSpeed(speedMps, clampValue(desiredSpeedMps, minSpeedMps, MAX_SPEED_MPS));
-    offsetM = clampValue(offsetM + speedMps * KEYFRAME_INTERVAL_S, 0, target.line.lengthM);
-    gapSpeedMps = approachSpeed(
-      gapSpeedMps,
-      Math.min(-getCorrectionSpeedMps(-gapM), MAX_GAP_SPEED_MPS, MAX_SPEED_MPS - speedMps),
-    );
+    speedMps = approachSpeed(speedMps, getDesiredSpeedMps(target, elapsedS, offsetM));
+    offsetM = clampValue(offsetM + speedMps * KEYFRAME_INTERVAL_S, 0, line.lengthM);
+    const desiredGapSpeedMps = Math.min(getClosingSpeedMps(gapM), MAX_SPEED_MPS - speedMps);
+    gapSpeedMps = approachSpeed(gapSpeedMps, desiredGapSpeedMps);
     gapM = Math.max(0, gapM - gapSpeedMps * KEYFRAME_INTERVAL_S);
-    headingDeg = approachHeading(headingDeg, getTargetHeadingDeg(target, offsetM));
-    const { lat, lng } = movePosition(
-      getPositionAtOffset(target.line, offsetM),
-      gapM,
-      gapBearingDeg,
-    );
+    const turnDeg = limitTurnDeg(headingDeg, getTargetHeadingDeg(target, offsetM) ?? headingDeg);
+    headingDeg = normalizeHeadingDeg(headingDeg + turnDeg);
+
+    const { lat, lng } = movePosition(getPositionAtOffset(line, offsetM), gapM, gapBearingDeg);
     keyframes.push({ lat, lng, headingDeg, speedMps, offsetM });
-    if (elapsedS > forecastEndS && gapM + Math.abs(speedMps) < REST_TOLERANCE_M) break;
+    const isMoving = Math.abs(speedMps) + gapSpeedMps > REST_SPEED_MPS;
+    if (elapsedS > forecastEndS && !isMoving && Math.abs(turnDeg) < REST_TURN_DEG) break;
   }
   return keyframes;
 }

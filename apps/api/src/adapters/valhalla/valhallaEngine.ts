@@ -1,11 +1,12 @@
 import { realpathSync } from 'node:fs';
 import { join } from 'node:path';
-import { encodePolyline, type Position } from '@pertinho/shared';
+import { encodePolyline, getClampedItem, type Position } from '@pertinho/shared';
 import { Actor, type Query } from '@valhallajs/valhallajs';
 import pLimit from 'p-limit';
 import {
   RoutingError,
-  type RouteOrigin,
+  type RoadPath,
+  type RouteEnd,
   type RoutingEngine,
   type RoutingFailure,
 } from '../routingEngine';
@@ -22,6 +23,7 @@ import {
 const MAX_ROAD_DISTANCE_M = 500;
 // Beyond this distance, a road with the vehicle's heading is not the road that it is on.
 const MAX_HEADING_ROAD_DISTANCE_M = 30;
+const ALTERNATE_COUNT = 2;
 const MATCH_OPTIONS = { gps_accuracy: 15, turn_penalty_factor: 500 };
 
 const FAILURES_BY_ERROR_CODE: Record<number, RoutingFailure> = {
@@ -53,6 +55,17 @@ function createLocation({ lat, lng }: Position) {
   return { lat, lon: lng, search_cutoff: MAX_ROAD_DISTANCE_M };
 }
 
+function createDirectedLocation(end: RouteEnd) {
+  if (end.headingDeg == null) return createLocation(end);
+  return {
+    ...createLocation(end),
+    heading: Math.round(end.headingDeg),
+    // Without a radius, Valhalla considers only the nearest road, whatever its direction.
+    radius: MAX_HEADING_ROAD_DISTANCE_M,
+    search_cutoff: MAX_HEADING_ROAD_DISTANCE_M,
+  };
+}
+
 /** Routes on the tiles in `<tilesDirectory>/<cityId>/routing`, which it opens on first use. */
 export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
   const actorsByCityId = new Map<string, Actor>();
@@ -74,30 +87,40 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
     }
   }
 
-  async function findLeg(cityId: string, origin: RouteOrigin, target: Position) {
-    const requestLeg = async (originOptions: Query) => {
-      const { trip } = await runAction<RouteResponse>(cityId, 'route', {
-        locations: [{ ...createLocation(origin), ...originOptions }, createLocation(target)],
+  async function findLegs(cityId: string, ends: RouteEnd[], alternateCount: number) {
+    const requestRoute = (locations: Query[]) =>
+      runAction<RouteResponse>(cityId, 'route', {
+        locations,
+        alternates: alternateCount,
         directions_type: 'none',
       });
-      return trip.legs[0];
-    };
-    if (origin.headingDeg == null) return requestLeg({});
-    return requestLeg({
-      heading: Math.round(origin.headingDeg),
-      search_cutoff: MAX_HEADING_ROAD_DISTANCE_M,
-    }).catch(() => requestLeg({}));
+    const response = await requestRoute(ends.map(createDirectedLocation)).catch(
+      (error: unknown) => {
+        if (ends.every((end) => end.headingDeg == null)) throw error;
+        return requestRoute(ends.map(createLocation));
+      },
+    );
+    return [response, ...(response.alternates ?? [])].map(({ trip }) => trip.legs[0]);
+  }
+
+  function walkEdges(cityId: string, shape: string, durationS: number): Promise<RoadPath> {
+    // The edge walk fails on some valid routes, such as one of zero length.
+    return runAction<TraceResponse>(cityId, 'traceAttributes', {
+      encoded_polyline: shape,
+      shape_match: 'edge_walk',
+      filters: TRACE_FILTERS,
+    }).then(createEdgeTimedPath, () => createEvenlyTimedPath(shape, durationS));
   }
 
   return {
     async findRoute(cityId, origin, target) {
-      const { shape, summary } = await findLeg(cityId, origin, target);
-      // The edge walk fails on some valid routes, such as one of zero length.
-      return runAction<TraceResponse>(cityId, 'traceAttributes', {
-        encoded_polyline: shape,
-        shape_match: 'edge_walk',
-        filters: TRACE_FILTERS,
-      }).then(createEdgeTimedPath, () => createEvenlyTimedPath(shape, summary.time));
+      const { shape, summary } = getClampedItem(await findLegs(cityId, [origin, target], 0), 0);
+      return walkEdges(cityId, shape, summary.time);
+    },
+
+    async findRouteOptions(cityId, origin, target) {
+      const legs = await findLegs(cityId, [origin, target], ALTERNATE_COUNT);
+      return Promise.all(legs.map(({ shape, summary }) => walkEdges(cityId, shape, summary.time)));
     },
 
     async findApproaches(cityId, origins, target) {
@@ -106,8 +129,10 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
         targets: [createLocation(target)],
         shape_format: 'polyline6',
       });
-      return response.sources_to_targets.map(([{ shape, time }]) =>
-        shape && time !== null ? createEvenlyTimedPath(shape, time) : null,
+      return Promise.all(
+        response.sources_to_targets.map(async ([{ shape, time }]) =>
+          shape && time !== null ? walkEdges(cityId, shape, time) : null,
+        ),
       );
     },
 

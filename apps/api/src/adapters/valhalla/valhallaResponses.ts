@@ -9,6 +9,7 @@ import type { RoadPath } from '../routingEngine';
 
 export interface RouteResponse {
   trip: { legs: [{ shape: string; summary: { time: number } }] };
+  alternates?: RouteResponse[];
 }
 
 export interface MatrixResponse {
@@ -17,13 +18,23 @@ export interface MatrixResponse {
 
 export interface TraceResponse {
   shape: string;
-  edges: { end_shape_index: number; end_node: { elapsed_time: number } }[];
+  edges: {
+    end_shape_index: number;
+    traffic_signal?: boolean;
+    end_node: { elapsed_time: number; traffic_signal?: boolean };
+  }[];
 }
 
 /** Selects the fields of `TraceResponse`. Node times include turn delays; shape times do not. */
 export const TRACE_FILTERS = {
   action: 'include',
-  attributes: ['shape', 'edge.end_shape_index', 'node.elapsed_time'],
+  attributes: [
+    'shape',
+    'edge.end_shape_index',
+    'node.elapsed_time',
+    'node.traffic_signal',
+    'edge.traffic_signal',
+  ],
 };
 
 /** A map match can have disconnected parts, and Valhalla times each of them from zero. */
@@ -48,11 +59,15 @@ export function createEdgeTimedPath({ shape, edges }: TraceResponse): RoadPath {
   const elapsedTimesS = line.offsetsM.map((offsetM) =>
     interpolateAtIndex(nodeTimesS, findFractionalIndex(nodeOffsetsM, offsetM)),
   );
-  return { line, elapsedTimesS };
+  const signalOffsetsM = edges
+    .filter((edge) => edge.traffic_signal || edge.end_node.traffic_signal)
+    .map((edge) => getClampedItem(line.offsetsM, edge.end_shape_index));
+  return { line, elapsedTimesS, signalOffsetsM };
 }
 
 export function createEvenlyTimedPath(shape: string, durationS: number): RoadPath {
   const line = createRouteLine(decodePolyline(shape));
   const secondsPerMeter = line.lengthM > 0 ? durationS / line.lengthM : 0;
-  return { line, elapsedTimesS: line.offsetsM.map((offsetM) => offsetM * secondsPerMeter) };
+  const elapsedTimesS = line.offsetsM.map((offsetM) => offsetM * secondsPerMeter);
+  return { line, elapsedTimesS, signalOffsetsM: [] };
 }

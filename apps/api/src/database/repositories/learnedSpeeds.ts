@@ -16,7 +16,8 @@ export async function getLearnedSpeeds(
        coalesce(sum(default_duration_s), 0) AS "defaultDurationS",
        (SELECT coalesce(json_agg(segment), '[]') FROM (
           SELECT segment_key AS "segmentKey", weight_m AS "weightM",
-            pace_s_per_m AS "paceSPerM", speed_mps AS "speedMps"
+            pace_s_per_m AS "paceSPerM", speed_mps AS "speedMps",
+            arrival_heading_deg AS "arrivalHeadingDeg", arrival_vote_count AS "arrivalVoteCount"
           FROM segment_speeds WHERE city_id = $1 AND segment_key = ANY($2::bigint[])
         ) AS segment) AS "segmentRows"
      FROM city_speeds WHERE city_id = $1`,
@@ -47,11 +48,15 @@ export async function saveLearnedSpeeds(
   );
   const rows = [...segments].map(([segmentKey, speed]): SegmentRow => ({ segmentKey, ...speed }));
   await transaction.query(
-    `INSERT INTO segment_speeds (city_id, segment_key, weight_m, pace_s_per_m, speed_mps)
+    `INSERT INTO segment_speeds (city_id, segment_key, weight_m, pace_s_per_m, speed_mps,
+       arrival_heading_deg, arrival_vote_count)
      SELECT $1, segment.* FROM json_to_recordset($2)
-       AS segment ("segmentKey" bigint, "weightM" real, "paceSPerM" real, "speedMps" real)
+       AS segment ("segmentKey" bigint, "weightM" real, "paceSPerM" real, "speedMps" real,
+         "arrivalHeadingDeg" real, "arrivalVoteCount" smallint)
      ON CONFLICT (city_id, segment_key) DO UPDATE SET weight_m = excluded.weight_m,
-       pace_s_per_m = excluded.pace_s_per_m, speed_mps = excluded.speed_mps`,
+       pace_s_per_m = excluded.pace_s_per_m, speed_mps = excluded.speed_mps,
+       arrival_heading_deg = excluded.arrival_heading_deg,
+       arrival_vote_count = excluded.arrival_vote_count`,
     [cityId, JSON.stringify(rows)],
   );
 }

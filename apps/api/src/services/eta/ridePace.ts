@@ -1,30 +1,63 @@
 import { clampValue } from '@pertinho/shared';
 
-// The learned speeds count as this much driving, so that one red light changes little.
-const PRIOR_DURATION_S = 600;
+// Below this speed a vehicle is waiting or creeping in a queue.
+const MIN_DRIVING_SPEED_MPS = 2;
+const DRIVING_MEMORY_S = 240;
+// The usual speeds count as this much driving, so that one slow block changes little.
+const PRIOR_DRIVING_S = 240;
+// A leg that has met queues will meet more of them.
+const FUTURE_WAIT_RATIO = 0.08;
 const MIN_TIME_RATIO = 0.7;
-const MAX_TIME_RATIO = 1.5;
+const MAX_TIME_RATIO = 2;
 
-/** The time that this leg has taken so far, and the time that was expected for the same roads. */
+/** How this leg has gone so far. */
 export interface RidePace {
-  observedS: number;
-  expectedS: number;
+  /** Recent time in motion, and the time that the same roads usually take. */
+  drivingS: number;
+  usualDrivingS: number;
+  waitingS: number;
+  recentS: number;
 }
 
-export const INITIAL_PACE: RidePace = { observedS: 0, expectedS: 0 };
+export const INITIAL_PACE: RidePace = { drivingS: 0, usualDrivingS: 0, waitingS: 0, recentS: 0 };
 
-export function addToPace(pace: RidePace, interval: RidePace): RidePace {
-  const decay = Math.exp(-interval.observedS / PACE_MEMORY_S);
+interface SampleInterval {
+  distanceM: number;
+  durationS: number;
+  usualSpeedMps: number;
+}
+
+export function addToPace(
+  pace: RidePace,
+  { distanceM, durationS, usualSpeedMps }: SampleInterval,
+): RidePace {
+  if (distanceM <= durationS * MIN_DRIVING_SPEED_MPS) {
+    return {
+      ...pace,
+      waitingS: pace.waitingS + durationS,
+      recentS: pace.recentS * Math.exp(-durationS / JAM_MEMORY_S) + durationS,
+    };
+  }
+  const decay = Math.exp(-durationS / DRIVING_MEMORY_S);
   return {
-    observedS: pace.observedS * decay + interval.observedS,
-    expectedS: pace.expectedS * decay + interval.expectedS,
+    drivingS: pace.drivingS * decay + durationS,
+    usualDrivingS: pace.usualDrivingS * decay + distanceM / usualSpeedMps,
+    waitingS: pace.waitingS,
+    recentS: pace.recentS * Math.exp(-durationS / JAM_MEMORY_S),
   };
 }
-const PACE_MEMORY_S = 900;
 
-/** Returns how much longer than expected the rest of the leg is likely to take. */
-export function getTimeRatio({ observedS, expectedS }: RidePace): number {
-  const ratio = (observedS + PRIOR_DURATION_S) / (expectedS + PRIOR_DURATION_S);
-  return clampValue(ratio, MIN_TIME_RATIO, MAX_TIME_RATIO) * ETA_BIAS;
+/** Returns the time that this vehicle needs for roads that usually take `expectedS`. */
+export function applyPace(pace: RidePace, expectedS: number): number {
+  const ratio = (pace.drivingS + PRIOR_DRIVING_S) / (pace.usualDrivingS + PRIOR_DRIVING_S);
+  const waitS = Math.min(
+    pace.waitingS * FUTURE_WAIT_RATIO + Math.max(0, pace.recentS - FREE_S) * JAM,
+    expectedS + MAX_FINAL_WAIT_S,
+  );
+  return expectedS * clampValue(ratio, MIN_TIME_RATIO, MAX_TIME_RATIO) * BIAS + waitS;
 }
-const ETA_BIAS = 1;
+const MAX_FINAL_WAIT_S = 45;
+const BIAS = 1;
+const FREE_S = 45;
+const JAM = 1;
+const JAM_MEMORY_S = 120;

@@ -8,21 +8,26 @@ import {
   interpolatePosition,
   interpolateValue,
   type Position,
+  type RouteLine,
 } from '@pertinho/shared';
 import type { RoadPath } from '../../adapters/routingEngine';
 
 const MAX_STEP_LENGTH_M = 10;
 // About 33 m: short enough to tell the queue at a junction from the middle of the block.
 const CELL_SIZE_DEG = 0.0003;
+const CELL_COLUMN_COUNT = Math.ceil(360 / CELL_SIZE_DEG);
 const DIRECTION_COUNT = 8;
 
-// The router assumes empty roads. Lights and traffic cost about the same per kilometre on every
-// road, so a factor alone would leave the avenues too fast.
-const DEFAULT_TIME_FACTOR = 0.8;
-const DEFAULT_DELAY_S_PER_M = 0.07;
+// The router assumes empty roads. Traffic costs about the same per metre on every road, so a
+// factor alone would leave the avenues too fast.
+const ROUTER_TIME_FACTOR = 0.8;
+const TRAFFIC_DELAY_S_PER_M = 0.05;
+const SIGNAL_DELAY_S = 11;
+const SIGNAL_QUEUE_LENGTH_M = 50;
 
 const CRUISING_SPEED_MPS = 10;
 const RIGHT_ANGLE_SPEED_MPS = 4;
+/** A vehicle is slow for this many steps on each side of a turn. */
 const TURN_STEP_COUNT = 2;
 
 /** One of the equally long parts of a path. */
@@ -35,16 +40,20 @@ export interface PathStep {
   defaultSpeedMps: number;
 }
 
+export interface SteppedPath {
+  line: RouteLine;
+  steps: PathStep[];
+}
+
 /**
  * A road segment is the road within one grid cell, in one direction. Its key depends on geometry
  * alone, so it outlasts the ids of a map import.
  */
 function getSegmentKey({ lat, lng }: Position, bearingDeg: number): number {
-  const columnCount = Math.ceil(360 / CELL_SIZE_DEG);
   const row = Math.floor((lat + 90) / CELL_SIZE_DEG);
   const column = Math.floor((lng + 180) / CELL_SIZE_DEG);
   const direction = Math.round((bearingDeg / 360) * DIRECTION_COUNT) % DIRECTION_COUNT;
-  return (row * columnCount + column) * DIRECTION_COUNT + direction;
+  return (row * CELL_COLUMN_COUNT + column) * DIRECTION_COUNT + direction;
 }
 
 function getDefaultSpeedMps(bearingsDeg: number[], index: number): number {
@@ -56,7 +65,13 @@ function getDefaultSpeedMps(bearingsDeg: number[], index: number): number {
   return interpolateValue(CRUISING_SPEED_MPS, RIGHT_ANGLE_SPEED_MPS, sharpness);
 }
 
-export function splitIntoSteps({ line, elapsedTimesS }: RoadPath): PathStep[] {
+function getDelaySPerM(signalOffsetsM: number[], offsetM: number): number {
+  const nextSignalM = signalOffsetsM.find((signalM) => signalM > offsetM) ?? Infinity;
+  const isInQueue = nextSignalM - offsetM <= SIGNAL_QUEUE_LENGTH_M;
+  return TRAFFIC_DELAY_S_PER_M + (isInQueue ? SIGNAL_DELAY_S / SIGNAL_QUEUE_LENGTH_M : 0);
+}
+
+export function splitIntoSteps({ line, elapsedTimesS, signalOffsetsM }: RoadPath): SteppedPath {
   const stepCount = Math.ceil(line.lengthM / MAX_STEP_LENGTH_M);
   const lengthM = line.lengthM / Math.max(stepCount, 1);
   const boundaries = Array.from({ length: stepCount + 1 }, (_boundary, index) => ({
@@ -67,17 +82,18 @@ export function splitIntoSteps({ line, elapsedTimesS }: RoadPath): PathStep[] {
     .slice(1)
     .map((end, index) => getBearingDeg(getClampedItem(boundaries, index).position, end.position));
 
-  return bearingsDeg.map((bearingDeg, index) => {
+  const steps = bearingsDeg.map((bearingDeg, index) => {
     const start = getClampedItem(boundaries, index);
     const end = getClampedItem(boundaries, index + 1);
-    const routerDurationS = end.timeS - start.timeS;
+    const delayS = lengthM * getDelaySPerM(signalOffsetsM, index * lengthM);
     return {
       segmentKey: getSegmentKey(interpolatePosition(start.position, end.position, 0.5), bearingDeg),
       lengthM,
-      defaultDurationS: routerDurationS * DEFAULT_TIME_FACTOR + lengthM * DEFAULT_DELAY_S_PER_M,
+      defaultDurationS: (end.timeS - start.timeS) * ROUTER_TIME_FACTOR + delayS,
       defaultSpeedMps: getDefaultSpeedMps(bearingsDeg, index),
     };
   });
+  return { line, steps };
 }
 
 export function listSegmentKeys(steps: PathStep[]): number[] {

@@ -1,13 +1,11 @@
-import {
-  encodePolyline,
-  getClampedItem,
-  interpolateAtIndex,
-  type RouteLine,
-} from '@pertinho/shared';
+import { clampValue, encodePolyline, interpolateAtIndex, type RouteLine } from '@pertinho/shared';
 import { round } from 'es-toolkit';
-import type { RoadPath } from '../../adapters/routingEngine';
+import type { RouteEnd } from '../../adapters/routingEngine';
 import { estimateStepDurationS, estimateStepSpeedMps, type LearnedSpeeds } from './learnedSpeeds';
-import { listSegmentKeys, splitIntoSteps } from './roadSegments';
+import type { SteppedPath } from './roadSegments';
+
+// The time to set off and join the traffic.
+const DEPARTURE_DELAY_S = 20;
 
 export interface PlannedRoute {
   polyline: string;
@@ -21,23 +19,22 @@ export interface PlannedRoute {
 }
 
 /** Corrects the router's times along `path` by what the city's rides have shown. */
-export async function estimateRoute(
-  path: RoadPath,
-  loadSpeeds: (segmentKeys: number[]) => Promise<LearnedSpeeds>,
-): Promise<PlannedRoute> {
-  const steps = splitIntoSteps(path);
-  const speeds = await loadSpeeds(listSegmentKeys(steps));
-  let durationS = 0;
+export function estimateRoute(
+  { line, steps }: SteppedPath,
+  speeds: LearnedSpeeds,
+  origin: RouteEnd,
+): PlannedRoute {
+  let durationS = origin.headingDeg == null && steps.length > 0 ? DEPARTURE_DELAY_S : 0;
   const elapsedTimesS = [0];
   for (const step of steps) {
     durationS += estimateStepDurationS(speeds, step);
     elapsedTimesS.push(round(durationS, 1));
   }
   return {
-    polyline: encodePolyline(path.line.positions),
-    distanceM: Math.round(path.line.lengthM),
+    polyline: encodePolyline(line.positions),
+    distanceM: Math.round(line.lengthM),
     durationS: Math.round(durationS),
-    line: path.line,
+    line,
     elapsedTimesS,
     speedsMps: steps.map((step) => round(estimateStepSpeedMps(speeds, step), 1)),
   };
@@ -47,12 +44,14 @@ function getStepIndex({ line, speedsMps }: PlannedRoute, offsetM: number): numbe
   return line.lengthM === 0 ? 0 : (offsetM / line.lengthM) * speedsMps.length;
 }
 
-/** Returns the expected time from the start of `route` to `offsetM`. */
-export function getExpectedTimeS(route: PlannedRoute, offsetM: number): number {
-  return interpolateAtIndex(route.elapsedTimesS, getStepIndex(route, offsetM));
+/** Returns the expected time from `offsetM` to the end of `route`. */
+export function getRemainingTimeS(route: PlannedRoute, offsetM: number): number {
+  const elapsedS = interpolateAtIndex(route.elapsedTimesS, getStepIndex(route, offsetM));
+  return Math.max(0, route.durationS - elapsedS);
 }
 
-/** Returns the usual speed at `offsetM`, which must be less than the length of `route`. */
+/** Returns the usual speed at `offsetM`, or 0 on a route of no length. */
 export function getUsualSpeedMps(route: PlannedRoute, offsetM: number): number {
-  return getClampedItem(route.speedsMps, Math.floor(getStepIndex(route, offsetM)));
+  const index = clampValue(Math.floor(getStepIndex(route, offsetM)), 0, route.speedsMps.length - 1);
+  return route.speedsMps[index] ?? 0;
 }

@@ -1,7 +1,9 @@
 import { getDistanceM, type Position } from '@pertinho/shared';
-import { RoutingError, type RoadPath, type RouteOrigin } from '../../adapters/routingEngine';
+import { RoutingError, type RoadPath, type RouteEnd } from '../../adapters/routingEngine';
 import type { BaseContext } from '../../context';
 import { getLearnedSpeeds } from '../../database/repositories/learnedSpeeds';
+import { listSegmentKeys, splitIntoSteps } from './roadSegments';
+import { planLikelyRoute } from './routeChoice';
 import { estimateRoute, type PlannedRoute } from './routeEstimate';
 
 // Typical of a street grid and of town traffic.
@@ -16,7 +18,7 @@ export interface Approach {
 /** The one estimator of driving times, for quotes, offers and live tracking. */
 export interface RoutePlanner {
   /** Rejects with a `RoutingError` if an end has no road nearby or no route connects the two. */
-  planRoute(cityId: string, origin: RouteOrigin, target: Position): Promise<PlannedRoute>;
+  planRoute(cityId: string, origin: RouteEnd, target: Position): Promise<PlannedRoute>;
   /** Returns an approach per origin, in order. Without a route, the straight line gives it. */
   estimateApproaches(cityId: string, origins: Position[], target: Position): Promise<Approach[]>;
 }
@@ -49,26 +51,27 @@ async function findApproachPaths(
   }
 }
 
+/** The planner reads the speeds for each call, so every process sees a completed ride at once. */
 export function createRoutePlanner(context: BaseContext): RoutePlanner {
-  // Speeds are read for each route, so every process sees a completed ride at once.
-  const estimatePath = (cityId: string, path: RoadPath) =>
-    estimateRoute(path, (segmentKeys) => getLearnedSpeeds(context.pool, cityId, segmentKeys));
-
+  const { pool, routingEngine } = context;
   return {
-    async planRoute(cityId, origin, target) {
-      return estimatePath(cityId, await context.routingEngine.findRoute(cityId, origin, target));
+    planRoute(cityId, origin, target) {
+      const loadSpeeds = (segmentKeys: number[]) => getLearnedSpeeds(pool, cityId, segmentKeys);
+      return planLikelyRoute({ routingEngine, cityId, loadSpeeds }, origin, target);
     },
 
     async estimateApproaches(cityId, origins, target) {
       if (origins.length === 0) return [];
-      const paths = await findApproachPaths(context, cityId, origins, target);
-      const approaches = origins.map(async (origin, index) => {
+      const roadPaths = await findApproachPaths(context, cityId, origins, target);
+      const paths = roadPaths.map((path) => path && splitIntoSteps(path));
+      const segmentKeys = listSegmentKeys(paths.flatMap((path) => path?.steps ?? []));
+      const speeds = await getLearnedSpeeds(pool, cityId, segmentKeys);
+      return origins.map((origin, index) => {
         const path = paths[index];
         if (!path) return estimateStraightApproach(origin, target);
-        const { distanceM, durationS } = await estimatePath(cityId, path);
+        const { distanceM, durationS } = estimateRoute(path, speeds, origin);
         return { distanceM, durationS };
       });
-      return Promise.all(approaches);
     },
   };
 }

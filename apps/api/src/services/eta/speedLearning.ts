@@ -9,34 +9,36 @@ import {
 } from '../../database/repositories/learnedSpeeds';
 import { getRide } from '../../database/repositories/rideViews';
 import { listTraceSamples } from '../../database/repositories/traces';
-import { addObservedSteps, type ObservedStep } from './learnedSpeeds';
+import { addObservation, type LegObservation } from './learnedSpeeds';
 import { listSegmentKeys } from './roadSegments';
-import { observeSteps } from './speedObservation';
+import { observeLeg } from './speedObservation';
 
-async function observeLeg(
-  { pool, routingEngine }: BaseContext,
-  ride: Ride,
-  fromMs: number | null,
-  toMs: number | null,
-): Promise<ObservedStep[]> {
-  if (fromMs === null || toMs === null) return [];
-  const trace = await listTraceSamples(pool, ride.id, { fromMs, toMs });
-  return observeSteps(routingEngine, ride.cityId, trace);
+/** Leaves out the wait at the pickup, which lies between the legs. */
+async function observeRide({ pool, routingEngine }: BaseContext, ride: Ride) {
+  const legPeriods = [
+    { fromMs: ride.acceptedAtMs, toMs: ride.arrivedAtMs },
+    { fromMs: ride.startedAtMs, toMs: ride.endedAtMs },
+  ];
+  const observations: LegObservation[] = [];
+  for (const { fromMs, toMs } of legPeriods) {
+    if (fromMs === null || toMs === null) continue;
+    const trace = await listTraceSamples(pool, ride.id, { fromMs, toMs });
+    observations.push(await observeLeg(routingEngine, ride.cityId, trace));
+  }
+  return observations;
 }
 
 /** Adds both legs of a completed ride to its city's speeds. A repeated call changes nothing. */
 export async function learnRideSpeeds(context: BaseContext, rideId: string): Promise<void> {
   const ride = await getRide(context.pool, rideId);
-  const steps = [
-    ...(await observeLeg(context, ride, ride.acceptedAtMs, ride.arrivedAtMs)),
-    ...(await observeLeg(context, ride, ride.startedAtMs, ride.endedAtMs)),
-  ];
+  const observations = await observeRide(context, ride);
+  const steps = observations.flatMap((leg) => [...leg.steps, ...leg.arrival.steps]);
   if (steps.length === 0) return;
 
   await runTransaction(context.pool, async (transaction) => {
     if (!(await markRideLearned(transaction, rideId))) return;
     await lockCitySpeeds(transaction, ride.cityId);
     const speeds = await getLearnedSpeeds(transaction, ride.cityId, listSegmentKeys(steps));
-    await saveLearnedSpeeds(transaction, ride.cityId, addObservedSteps(speeds, steps));
+    await saveLearnedSpeeds(transaction, ride.cityId, observations.reduce(addObservation, speeds));
   });
 }

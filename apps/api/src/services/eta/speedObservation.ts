@@ -2,18 +2,25 @@ import {
   findFractionalIndex,
   getClampedItem,
   getDistanceM,
+  getBearingDeg,
   interpolateAtIndex,
   type LocationSample,
 } from '@pertinho/shared';
 import { RoutingError, type RoadPath, type RoutingEngine } from '../../adapters/routingEngine';
 import { matchToLine, type LineMatch } from '../tracking/lineMatching';
 import { filterTrace, getDenoisedPath, splitAtGaps } from '../tracking/traceFilter';
-import type { ObservedStep } from './learnedSpeeds';
+import type { LegObservation, ObservedStep } from './learnedSpeeds';
 import { splitIntoSteps } from './roadSegments';
 
 // Longer than a red light: an errand or a wait, which says nothing about the road.
 const MAX_STOP_DURATION_MS = 120_000;
 const STOP_RADIUS_M = 30;
+// Leaves out the waits before departure and after arrival.
+const END_MARGIN_M = 5;
+// An arrival counts for this many steps before the target. Its heading is that of the last chord.
+const ARRIVAL_STEP_COUNT = 4;
+const ARRIVAL_CHORD_M = 30;
+const NO_ARRIVAL = { steps: [], headingDeg: 0 };
 
 /** Removes the samples of each long stop, and splits `samples` there. */
 function splitAtLongStops(samples: LocationSample[]): LocationSample[][] {
@@ -49,13 +56,12 @@ function listMatchedRuns({ line }: RoadPath, samples: LocationSample[]): LineMat
 }
 
 function measureSteps(path: RoadPath, samples: LocationSample[]): ObservedStep[] {
-  const steps = splitIntoSteps(path);
+  const { steps } = splitIntoSteps(path);
   return listMatchedRuns(path, samples).flatMap((run) => {
     const offsetsM = run.map((match) => match.offsetM);
     const timesS = run.map((match) => match.sample.ts / 1000);
     const getTimeS = (offsetM: number) =>
       interpolateAtIndex(timesS, findFractionalIndex(offsetsM, offsetM));
-    // The margins leave out the waits before departure and after arrival.
     const minOffsetM = getClampedItem(offsetsM, 0) + END_MARGIN_M;
     const maxOffsetM = getClampedItem(offsetsM, offsetsM.length - 1) - END_MARGIN_M;
 
@@ -66,26 +72,46 @@ function measureSteps(path: RoadPath, samples: LocationSample[]): ObservedStep[]
     });
   });
 }
-const END_MARGIN_M = 15;
 
-/** Returns how long the vehicle of `trace` took on each step of the roads that it drove. */
-export async function observeSteps(
+/** Resolves to null where the map has no answer. Any other failure makes the job retry. */
+function ignoreRoutingError(request: Promise<RoadPath>): Promise<RoadPath | null> {
+  return request.catch((error: unknown) => {
+    if (error instanceof RoutingError) return null;
+    throw error;
+  });
+}
+
+async function observeArrival(
+  routingEngine: RoutingEngine,
+  cityId: string,
+  samples: LocationSample[],
+): Promise<LegObservation['arrival']> {
+  const positions = samples.map(({ lat, lng }) => ({ lat, lng }));
+  const [start, end] = [positions[0], positions.at(-1)];
+  if (!start || !end) return NO_ARRIVAL;
+  const beforeEnd = positions.findLast((position) => getDistanceM(position, end) > ARRIVAL_CHORD_M);
+  const route = await ignoreRoutingError(routingEngine.findRoute(cityId, start, end));
+  if (!beforeEnd || !route) return NO_ARRIVAL;
+  return {
+    steps: splitIntoSteps(route).steps.slice(-ARRIVAL_STEP_COUNT),
+    headingDeg: getBearingDeg(beforeEnd, end),
+  };
+}
+
+/** Returns how long the vehicle of `trace` took on each step that it drove, and how it arrived. */
+export async function observeLeg(
   routingEngine: RoutingEngine,
   cityId: string,
   trace: readonly LocationSample[],
-): Promise<ObservedStep[]> {
+): Promise<LegObservation> {
   // A phone that mocks one position is not trusted for the others.
-  if (trace.some((sample) => sample.isMocked)) return [];
-
+  const samples = trace.some((sample) => sample.isMocked) ? [] : filterTrace(trace);
   const steps: ObservedStep[] = [];
-  for (const section of splitAtGaps(filterTrace(trace)).flatMap(splitAtLongStops)) {
+  for (const section of splitAtGaps(samples).flatMap(splitAtLongStops)) {
     if (section.length < 2) continue;
-    try {
-      const path = await routingEngine.matchTrace(cityId, getDenoisedPath(section));
-      steps.push(...measureSteps(path, section));
-    } catch (error) {
-      if (!(error instanceof RoutingError)) throw error;
-    }
+    const positions = getDenoisedPath(section);
+    const path = await ignoreRoutingError(routingEngine.matchTrace(cityId, positions));
+    if (path) steps.push(...measureSteps(path, section));
   }
-  return steps;
+  return { steps, arrival: await observeArrival(routingEngine, cityId, samples) };
 }

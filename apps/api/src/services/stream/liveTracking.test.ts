@@ -31,10 +31,10 @@ async function driveEast(
 }
 
 async function startServerWithRoutingSpy() {
-  const findRoute = vi.fn(testRoutingEngine.findRoute);
-  const routingEngine = { ...testRoutingEngine, findRoute };
+  const findRouteOptions = vi.fn(testRoutingEngine.findRouteOptions);
+  const routingEngine = { ...testRoutingEngine, findRouteOptions };
   const server = await startTestServer({ routingEngine, logger: createLogger('silent') });
-  return { server, findRoute };
+  return { server, findRouteOptions };
 }
 
 describe("a leg's route", () => {
@@ -76,14 +76,14 @@ describe("a leg's route", () => {
   );
 
   it('is planned once while the driver stays on it, even across a restart', async () => {
-    const { server, findRoute } = await startServerWithRoutingSpy();
+    const { server, findRouteOptions } = await startServerWithRoutingSpy();
     const { driver, driverSocket } = await createLiveRide(server, 'accepted');
 
     await driveEast(server, driverSocket, [-550, -500, -450, -400]);
     await server.restart();
     await driveEast(server, await connectSocket(driver), [-350, -300, -250, -200]);
 
-    expect(findRoute).toHaveBeenCalledOnce();
+    expect(findRouteOptions).toHaveBeenCalledOnce();
   });
 
   it('is replaced when the driver leaves it', async () => {
@@ -106,17 +106,17 @@ describe("a leg's route", () => {
   });
 
   it('fault case 28: is discarded if it is for the pickup and arrives after Start', async () => {
-    const { server, findRoute } = await startServerWithRoutingSpy();
+    const { server, findRouteOptions } = await startServerWithRoutingSpy();
     const { ride, driver, passenger } = await createRide(server, 'driver_arrived');
     const passengerSocket = await connectSocket(passenger);
-    findRoute.mockImplementationOnce(async (...parameters) => {
+    findRouteOptions.mockImplementationOnce(async (...parameters) => {
       await sendCommand(server, driver, ride, { type: 'start' });
       server.clock.advanceTime(1_000);
-      return testRoutingEngine.findRoute(...parameters);
+      return testRoutingEngine.findRouteOptions(...parameters);
     });
 
     await server.context.tracking.publishRideChange(ride.id);
-    await findRoute.mock.results[0]?.value;
+    await findRouteOptions.mock.results[0]?.value;
     await flushEvents(passengerSocket);
 
     const route = { leg: 'destination' };
@@ -127,8 +127,8 @@ describe("a leg's route", () => {
 
 describe('when routing fails', () => {
   it('fault case 29: positions keep reaching the passenger', async () => {
-    const { server, findRoute } = await startServerWithRoutingSpy();
-    findRoute.mockRejectedValue(new Error('Routing is unavailable'));
+    const { server, findRouteOptions } = await startServerWithRoutingSpy();
+    findRouteOptions.mockRejectedValue(new Error('Routing is unavailable'));
     const { driverSocket, passengerSocket } = await createLiveRide(server, 'in_progress');
 
     await driveEast(server, driverSocket, [-550, -500]);
@@ -139,8 +139,8 @@ describe('when routing fails', () => {
   });
 
   it('fault case 29: a later sample retries the route', async () => {
-    const { server, findRoute } = await startServerWithRoutingSpy();
-    findRoute.mockRejectedValueOnce(new Error('Routing is unavailable'));
+    const { server, findRouteOptions } = await startServerWithRoutingSpy();
+    findRouteOptions.mockRejectedValueOnce(new Error('Routing is unavailable'));
     const { driverSocket, passengerSocket } = await createLiveRide(server, 'in_progress');
 
     await driveEast(server, driverSocket, [-550]);

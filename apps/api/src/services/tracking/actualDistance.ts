@@ -61,7 +61,12 @@ async function routeGap(
   to: LocationSample,
 ): Promise<PathPart> {
   try {
-    const { line } = await routingEngine.findRoute(cityId, { lat: from.lat, lng: from.lng }, to);
+    // A phone's heading is arbitrary at low speed, and a wrong one would add a detour to the fare.
+    const { line } = await routingEngine.findRoute(
+      cityId,
+      { ...from, headingDeg: null },
+      { ...to, headingDeg: null },
+    );
     const maxLengthM = (MAX_VEHICLE_SPEED_MPS * (to.ts - from.ts)) / 1000;
     if (line.lengthM <= maxLengthM) return { positions: line.positions, isOnRoads: true };
   } catch (error) {

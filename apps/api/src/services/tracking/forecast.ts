@@ -1,37 +1,38 @@
-import { FORECAST_STEP_S } from '@pertinho/shared';
+import { FORECAST_STEP_S, clampValue } from '@pertinho/shared';
 import { getUsualSpeedMps, type PlannedRoute } from '../eta/routeEstimate';
 import type { VehicleMotion } from './vehicleMotion';
 
 const FORECAST_DURATION_S = 8;
-const FADE_OUT_DURATION_S = 2.5;
-const DEVIATION_LIFETIME_S = 12;
-const LOOK_M = 5;
-const C = 0.97;
-const K0 = 0.92;
-const UNKNOWN_FACTOR = 0.85;
-const FIRST_FACTOR = 0.5;
+// The share of a vehicle's difference from the usual speed that is left after each second.
+const DEVIATION_RETENTION = 0.92;
+// A vehicle with no recent sample has most often just set off.
+const UNKNOWN_SPEED_DEVIATION_MPS = -1.5;
+const ARRIVAL_DECELERATION_MPS2 = 2;
 
+/**
+ * Returns the expected distance past `offsetM` after each `FORECAST_STEP_S`. The vehicle follows
+ * the usual speeds ahead, which dip at turns and junctions, and its own deviation from them fades.
+ */
 export function forecastDistancesM(
   route: PlannedRoute,
   offsetM: number,
-  motion: VehicleMotion,
+  { speedMps, speedLagM }: VehicleMotion,
 ): number[] {
-  const remainingM = route.line.lengthM - offsetM;
-  if (remainingM <= 0 || motion.speedMps === 0) return [];
-  const deviationMps =
-    motion.speedMps === null
-      ? ((motion.meanSpeedMps === null ? FIRST_FACTOR : UNKNOWN_FACTOR) - 1) *
-        getUsualSpeedMps(route, offsetM)
-      : motion.speedMps - getUsualSpeedMps(route, offsetM - motion.lagM);
+  if (speedMps === 0) return [];
+  let deviationMps =
+    speedMps === null
+      ? UNKNOWN_SPEED_DEVIATION_MPS
+      : speedMps - getUsualSpeedMps(route, offsetM - speedLagM);
+
   const distancesM: number[] = [];
-  let distanceM = 0;
+  let expectedOffsetM = offsetM;
   for (let timeS = 1; timeS <= FORECAST_DURATION_S; timeS++) {
-    const speedMps =
-      C * getUsualSpeedMps(route, offsetM + distanceM + LOOK_M) +
-      K0 * deviationMps * Math.exp(-timeS / DEVIATION_LIFETIME_S);
-    const fade = Math.min(1, (FORECAST_DURATION_S - timeS + 0.5) / FADE_OUT_DURATION_S);
-    distanceM = Math.min(distanceM + Math.max(0, speedMps) * fade, remainingM);
-    if (timeS % FORECAST_STEP_S === 0) distancesM.push(Math.round(distanceM));
+    deviationMps *= DEVIATION_RETENTION;
+    const expectedSpeedMps = getUsualSpeedMps(route, expectedOffsetM) + deviationMps;
+    const remainingM = Math.max(0, route.line.lengthM - expectedOffsetM);
+    const arrivalSpeedMps = Math.sqrt(2 * ARRIVAL_DECELERATION_MPS2 * remainingM);
+    expectedOffsetM += Math.min(clampValue(expectedSpeedMps, 0, arrivalSpeedMps), remainingM);
+    if (timeS % FORECAST_STEP_S === 0) distancesM.push(Math.round(expectedOffsetM - offsetM));
   }
   return distancesM;
 }

@@ -4,23 +4,22 @@ import {
   getTurnDeg,
   projectOntoLine,
   type LineProjection,
-  type Position,
+  type LocationSample,
   type RouteLine,
 } from '@pertinho/shared';
-import { MAX_VEHICLE_SPEED_MPS } from './sampleFilter';
+import { MAX_VEHICLE_SPEED_MPS, getNoiseM } from './sampleFilter';
 
 // A wide avenue plus the error of GPS, and less than a block.
 const MAX_LINE_DISTANCE_M = 40;
 // A vehicle that moves this far away from the line at this angle has turned off it.
-const MIN_DEPARTURE_M = 12;
-const MIN_DEPARTURE_ANGLE_DEG = 30;
+const MIN_DEPARTURE_M = 8;
+const MIN_DEPARTURE_ANGLE_DEG = 35;
 const MIN_OPPOSITE_ANGLE_DEG = 120;
 // Of two similarly near parts of the line, these prefer the one that fits the vehicle's motion.
 const COST_PER_OFFSET_ERROR_M = 0.2;
 const OPPOSITE_DIRECTION_COST_M = 30;
 
-interface DirectedSample extends Position {
-  ts: number;
+interface DirectedSample extends LocationSample {
   /** Null unless the vehicle is moving. */
   headingDeg: number | null;
 }
@@ -66,7 +65,7 @@ export function matchToLine(
   const { offsetM, distanceM } = findBestProjection(line, sample, previous);
   const hasTurnedOff =
     previous !== null &&
-    distanceM - previous.distanceM > MIN_DEPARTURE_M &&
+    distanceM - previous.distanceM > Math.max(MIN_DEPARTURE_M, getNoiseM(sample)) &&
     getHeadingErrorDeg(line, offsetM, sample) > MIN_DEPARTURE_ANGLE_DEG;
   return distanceM > MAX_LINE_DISTANCE_M || hasTurnedOff ? null : { offsetM, distanceM, sample };
 }

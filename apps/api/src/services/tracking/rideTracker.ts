@@ -6,7 +6,8 @@ import type {
   TrackingUpdate,
 } from '@pertinho/shared';
 import type { Clock } from '../../adapters/clock';
-import type { RouteOrigin } from '../../adapters/routingEngine';
+import type { RouteEnd } from '../../adapters/routingEngine';
+import { INITIAL_PACE, type RidePace } from '../eta/ridePace';
 import type { PlannedRoute } from '../eta/routeEstimate';
 import type { RejectionReason } from './sampleFilter';
 import {
@@ -18,13 +19,15 @@ import {
 } from './trackingState';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 10_000;
 
 /** Plain JSON. With the stored trace, it lets another process continue on the same route. */
 export interface SavedRoute {
   leg: Leg;
   target: Position;
   route: PlannedRoute & { id: number };
+  /** The leg's pace on the routes before this one. */
+  pace: RidePace;
 }
 
 interface RideTrackerOptions {
@@ -32,7 +35,7 @@ interface RideTrackerOptions {
   /** Earlier samples in order of time, such as a stored trace. They cause no callback. */
   recentSamples?: LocationSample[];
   savedRoute?: SavedRoute | null;
-  planRoute(origin: RouteOrigin, target: Position): Promise<PlannedRoute>;
+  planRoute(origin: RouteEnd, target: Position): Promise<PlannedRoute>;
   /** Called before the first update that refers to `route`. */
   onRoute(route: TrackingRoute): void;
   onUpdate(update: TrackingUpdate): void;
@@ -46,6 +49,7 @@ export class RideTracker {
   private activeLeg: { leg: Leg; target: Position } | null = null;
   private pendingRouting: Promise<void> | null = null;
   private lastRouteId = 0;
+  private paceBeforeRoute = INITIAL_PACE;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private retryAtMs = 0;
 
@@ -56,7 +60,8 @@ export class RideTracker {
     if (!savedRoute) return;
     this.activeLeg = { leg: savedRoute.leg, target: savedRoute.target };
     this.lastRouteId = savedRoute.route.id;
-    this.state = applyRoute(this.state, savedRoute.route);
+    this.paceBeforeRoute = savedRoute.pace;
+    this.state = applyRoute({ ...this.state, pace: savedRoute.pace }, savedRoute.route);
     this.replaySamples(recentSamples.filter(({ ts }) => ts > plannedAtMs));
   }
 
@@ -102,7 +107,7 @@ export class RideTracker {
 
   getSavedRoute(): SavedRoute | null {
     const { route } = this.state;
-    return route && this.activeLeg && { ...this.activeLeg, route };
+    return route && this.activeLeg && { ...this.activeLeg, route, pace: this.paceBeforeRoute };
   }
 
   private replaySamples(samples: LocationSample[]): void {
@@ -149,6 +154,7 @@ export class RideTracker {
   private acceptRoute(route: PlannedRoute): void {
     // The id is the time of planning, so it keeps increasing when another process takes over.
     this.lastRouteId = Math.max(this.lastRouteId + 1, this.options.clock.getNowMs());
+    this.paceBeforeRoute = this.state.pace;
     this.setState(applyRoute(this.state, { ...route, id: this.lastRouteId }));
   }
 }

@@ -18,9 +18,14 @@ interface FilterInput {
   nowMs: number;
 }
 
+/** Returns how far apart two readings of one place can be. It is 0 if the phone does not say. */
+export function getNoiseM({ accuracyM }: LocationSample): number {
+  return 2 * Math.max(accuracyM ?? 0, 0);
+}
+
 /** Returns whether a vehicle can get from `from` to `to` in the time between them. */
 export function isReachable(from: LocationSample, to: LocationSample): boolean {
-  const toleranceM = Math.max(from.accuracyM ?? 0, 0) + Math.max(to.accuracyM ?? 0, 0);
+  const toleranceM = (getNoiseM(from) + getNoiseM(to)) / 2;
   return getDistanceM(from, to) <= (MAX_VEHICLE_SPEED_MPS * (to.ts - from.ts)) / 1000 + toleranceM;
 }
 

@@ -7,7 +7,7 @@ import {
   type LocationSample,
   type Position,
 } from '@pertinho/shared';
-import { INITIAL_FILTER_STATE, filterSample, isReachable } from './sampleFilter';
+import { INITIAL_FILTER_STATE, filterSample, getNoiseM, isReachable } from './sampleFilter';
 
 // Beyond the scatter of a stationary receiver.
 const MIN_MOVEMENT_M = 30;
@@ -60,7 +60,7 @@ function removeStationaryNoise(samples: LocationSample[]): Position[] {
   const kept: Position[] = [];
   for (const sample of samples) {
     const lastKept = kept.at(-1);
-    const minMovementM = Math.max(MIN_MOVEMENT_M, 2 * (sample.accuracyM ?? 0));
+    const minMovementM = Math.max(MIN_MOVEMENT_M, getNoiseM(sample));
     const isEnd = !lastKept || sample === samples.at(-1);
     if (isEnd || getDistanceM(lastKept, sample) >= minMovementM) kept.push(sample);
   }

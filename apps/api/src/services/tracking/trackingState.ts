@@ -1,6 +1,6 @@
 import type { LocationSample, TrackingUpdate } from '@pertinho/shared';
-import { INITIAL_PACE, addToPace, getTimeRatio, type RidePace } from '../eta/ridePace';
-import { getExpectedTimeS, type PlannedRoute } from '../eta/routeEstimate';
+import { INITIAL_PACE, addToPace, applyPace, type RidePace } from '../eta/ridePace';
+import { getRemainingTimeS, getUsualSpeedMps, type PlannedRoute } from '../eta/routeEstimate';
 import { forecastDistancesM } from './forecast';
 import { matchToLine, type LineMatch } from './lineMatching';
 import {
@@ -13,6 +13,11 @@ import { UNKNOWN_MOTION, estimateMotion, type VehicleMotion } from './vehicleMot
 
 // One inaccurate sample among good ones is ignored. The second in a row is shown.
 const LOW_ACCURACY_DELAY_MS = 8_000;
+
+// A route that starts on the wrong road is replaced within this distance. Until then the ETA rises
+// slowly, so that such a route causes no spike.
+const ROUTE_CONFIRMATION_M = 100;
+const MAX_UNCONFIRMED_ETA_RISE_S = 10;
 
 export interface TrackingState {
   filter: FilterState;
@@ -42,47 +47,55 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
 function followRoute(state: TrackingState): TrackingState {
   const { route, filter, motion, match: previous } = state;
   if (!route || !filter.lastAccepted) return state;
-  const { lat, lng, ts } = filter.lastAccepted;
-  const match = matchToLine(route.line, { lat, lng, ts, headingDeg: motion.headingDeg }, previous);
+  const sample = { ...filter.lastAccepted, headingDeg: motion.headingDeg };
+  const match = matchToLine(route.line, sample, previous);
   if (!match || !previous) return { ...state, match: match ?? previous };
+
   const pace = addToPace(state.pace, {
-    observedS: (ts - previous.sample.ts) / 1000,
-    expectedS: getExpectedTimeS(route, match.offsetM) - getExpectedTimeS(route, previous.offsetM),
+    distanceM: match.offsetM - previous.offsetM,
+    durationS: (sample.ts - previous.sample.ts) / 1000,
+    usualSpeedMps: getUsualSpeedMps(route, (previous.offsetM + match.offsetM) / 2),
   });
   return { ...state, match, pace };
 }
 
-function buildUpdate({ sample, motion, headingDeg, route, match, pace }: TrackingState) {
-  if (!sample) return null;
+function estimateEtaS({ route, match, pace, update }: TrackingState): number | null {
+  if (!route) return null;
+  const offsetM = match?.offsetM ?? 0;
+  const etaS = Math.round(applyPace(pace, getRemainingTimeS(route, offsetM)));
+  if (offsetM >= ROUTE_CONFIRMATION_M || update?.etaS == null) return etaS;
+  return Math.min(etaS, update.etaS + MAX_UNCONFIRMED_ETA_RISE_S);
+}
+
+/** Whole metres, seconds and degrees keep the update small. */
+function refreshUpdate(state: TrackingState): TrackingState {
+  const { sample, motion, headingDeg, route, match } = state;
+  if (!sample) return state;
   const update: TrackingUpdate = {
     lat: sample.lat,
     lng: sample.lng,
     ts: sample.ts,
     accuracyM: sample.accuracyM ?? null,
-    speedMps: Math.round(motion.speedMps ?? motion.meanSpeedMps ?? 0),
+    speedMps: Math.round(motion.speedMps ?? 0),
     headingDeg: headingDeg === null ? null : Math.round(headingDeg) % 360,
     routeId: route?.id ?? null,
     offsetM: null,
-    etaS: null,
+    etaS: estimateEtaS(state),
   };
-  if (!route) return update;
-  const remainingS = route.durationS - getExpectedTimeS(route, match?.offsetM ?? 0);
-  update.etaS = Math.max(0, Math.round(remainingS * getTimeRatio(pace)));
-  if (match?.sample.ts !== sample.ts) return update;
-  update.offsetM = Math.round(match.offsetM);
-  update.forecastM = forecastDistancesM(route, match.offsetM, motion);
-  return update;
+  if (route && match?.sample.ts === sample.ts) {
+    update.offsetM = Math.round(match.offsetM);
+    update.forecastM = forecastDistancesM(route, match.offsetM, motion);
+  }
+  return { ...state, update };
 }
 
-function attachUpdate(state: TrackingState): TrackingState {
-  return { ...state, update: buildUpdate(state) };
-}
-
+/** Continues on `route`, or ends the leg for null. */
 export function applyRoute(state: TrackingState, route: TrackingState['route']): TrackingState {
   const pace = route ? state.pace : INITIAL_PACE;
-  return attachUpdate(followRoute({ ...state, route, match: null, pace }));
+  return refreshUpdate(followRoute({ ...state, route, match: null, pace }));
 }
 
+/** The pipeline of one sample: filter, estimate the motion, follow the route, build the update. */
 export function applySample(
   state: TrackingState,
   sample: LocationSample,
@@ -96,14 +109,17 @@ export function applySample(
     return { state: { ...state, filter }, rejection };
   }
   if (rejection) {
-    return { state: attachUpdate({ ...state, sample, motion: UNKNOWN_MOTION }), rejection };
+    return { state: refreshUpdate({ ...state, sample, motion: UNKNOWN_MOTION }), rejection };
   }
   const motion = estimateMotion(state.motion, isReset ? null : previous, sample);
   const headingDeg = motion.headingDeg ?? state.headingDeg;
   const nextState = followRoute({ ...state, filter, sample, motion, headingDeg });
-  return { state: attachUpdate(nextState), rejection };
+  return { state: refreshUpdate(nextState), rejection };
 }
 
-export function isRouteNeeded({ route, update, filter }: TrackingState): boolean {
-  return !route || (update?.offsetM === null && update.ts === filter.lastAccepted?.ts);
+export function isRouteNeeded({ route, match, motion, sample, filter }: TrackingState): boolean {
+  if (!route) return true;
+  const isOffRoute = sample === filter.lastAccepted && match?.sample.ts !== sample?.ts;
+  // A vehicle that is parked away from any road would get the same route again.
+  return isOffRoute && (match !== null || motion.speedMps !== 0);
 }

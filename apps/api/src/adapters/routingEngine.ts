@@ -14,6 +14,11 @@ export interface RouteEnd extends Position {
   headingDeg?: number | null;
 }
 
+/** A position on a road, with one of that road's directions of travel. */
+export interface RoadPosition extends Position {
+  headingDeg: number;
+}
+
 /** A path along roads. */
 export interface RoadPath {
   line: RouteLine;
@@ -38,4 +43,6 @@ export interface RoutingEngine {
   ): Promise<(RoadPath | null)[]>;
   /** Returns the roads that a vehicle most likely took through `positions`. */
   matchTrace(cityId: string, positions: Position[]): Promise<RoadPath>;
+  /** Returns, per position, the nearest road in each of its directions, or none if it is too far. */
+  findRoadPositions(cityId: string, positions: Position[]): Promise<RoadPosition[][]>;
 }

@@ -15,6 +15,7 @@ import {
   createEvenlyTimedPath,
   createEdgeTimedPath,
   TRACE_FILTERS,
+  type LocateResponse,
   type MatrixResponse,
   type RouteResponse,
   type TraceResponse,
@@ -72,7 +73,7 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
 
   async function runAction<Response>(
     cityId: string,
-    action: 'route' | 'matrix' | 'traceAttributes',
+    action: 'route' | 'matrix' | 'traceAttributes' | 'locate',
     query: Query,
   ): Promise<Response> {
     const actor = actorsByCityId.get(cityId) ?? loadActor(join(tilesDirectory, cityId, 'routing'));
@@ -144,6 +145,22 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
         filters: TRACE_FILTERS,
       });
       return createEdgeTimedPath(response);
+    },
+
+    async findRoadPositions(cityId, positions) {
+      if (positions.length === 0) return [];
+      const response = await runAction<LocateResponse>(cityId, 'locate', {
+        locations: positions.map(createLocation),
+        // Only the verbose response has headings.
+        verbose: true,
+      });
+      return response.map(({ edges }) =>
+        (edges ?? []).map((edge) => ({
+          lat: edge.correlated_lat,
+          lng: edge.correlated_lon,
+          headingDeg: edge.heading,
+        })),
+      );
     },
   };
 }

@@ -16,6 +16,10 @@ export interface MatrixResponse {
   sources_to_targets: [{ shape?: string; time: number | null }][];
 }
 
+export type LocateResponse = {
+  edges: { correlated_lat: number; correlated_lon: number; heading: number }[] | null;
+}[];
+
 export interface TraceResponse {
   shape: string;
   edges: {

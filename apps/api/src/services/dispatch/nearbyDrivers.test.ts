@@ -14,13 +14,21 @@ async function fetchNearbyVehicles(server: TestServer) {
 }
 
 describe('GET /nearby-vehicles', () => {
-  it('gives a coarse position and no identifier', async () => {
+  it('puts a vehicle on the nearest road, with no identifier', async () => {
     const server = await startTestServer();
-    await createDriver(server, { position: { lat: -17.801234, lng: -50.902678 } });
+    await createDriver(server, { position: { lat: -17.8012, lng: -50.9002 } });
 
     expect(await fetchNearbyVehicles(server)).toEqual([
-      { category: 'car', lat: -17.801, lng: -50.903, headingDeg: 0 },
+      { category: 'car', lat: -17.801, lng: -50.9, headingDeg: 0 },
     ]);
+  });
+
+  it('gives vehicles 80 m apart the same position', async () => {
+    const server = await startTestServer();
+    await createDriver(server, { position: { lat: -17.8006, lng: -50.9 } });
+    await createDriver(server, { position: { lat: -17.8013, lng: -50.9 } });
+
+    expect(await fetchNearbyVehicles(server)).toMatchObject([{ lat: -17.801 }, { lat: -17.801 }]);
   });
 
   it('lists at most eight vehicles', async () => {

@@ -1,11 +1,13 @@
 import {
   getDistanceM,
+  getTurnDeg,
   type FareRule,
   type NearbyVehicle,
   type Offer,
   type Position,
   type Ride,
 } from '@pertinho/shared';
+import { minBy, round } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/pool';
 import {
@@ -18,7 +20,6 @@ const MAX_SAMPLE_AGE_MS = 60_000;
 const MAX_NEARBY_VEHICLE_COUNT = 8;
 // Three decimals are a grid of about 110 m.
 const COARSE_DECIMAL_COUNT = 3;
-const COARSE_HEADING_STEP_DEG = 45;
 
 export type RankedDriver = AvailableDriver & Pick<Offer, 'pickupDistanceM' | 'pickupEtaS'>;
 
@@ -70,19 +71,30 @@ export async function rankByDrivingTime(
     .sort((first, second) => first.pickupEtaS - second.pickupEtaS);
 }
 
-/** Returns the cars of the home map, with too little detail to identify or follow a driver. */
+function roundPosition({ lat, lng }: Position): Position {
+  return { lat: round(lat, COARSE_DECIMAL_COUNT), lng: round(lng, COARSE_DECIMAL_COUNT) };
+}
+
+/**
+ * Returns the cars of the home map. Each stands on the road nearest to its rounded position, which is
+ * too little detail to identify or follow a driver.
+ */
 export async function listNearbyVehicles(
   context: AppContext,
   cityId: string,
   position: Position,
 ): Promise<NearbyVehicle[]> {
   const fareRules = (await listFareRules(context.pool, cityId)).filter((rule) => rule.active);
-  const drivers = await listNearbyDrivers(context, cityId, position, fareRules);
-  return drivers.slice(0, MAX_NEARBY_VEHICLE_COUNT).map(({ category, lat, lng, headingDeg }) => ({
-    category,
-    lat: Number(lat.toFixed(COARSE_DECIMAL_COUNT)),
-    lng: Number(lng.toFixed(COARSE_DECIMAL_COUNT)),
-    headingDeg:
-      (Math.round((headingDeg ?? 0) / COARSE_HEADING_STEP_DEG) * COARSE_HEADING_STEP_DEG) % 360,
-  }));
+  const nearbyDrivers = await listNearbyDrivers(context, cityId, position, fareRules);
+  const drivers = nearbyDrivers.slice(0, MAX_NEARBY_VEHICLE_COUNT);
+  const roadPositions = await context.routingEngine.findRoadPositions(
+    cityId,
+    drivers.map(roundPosition),
+  );
+  return drivers.flatMap(({ category, headingDeg }, index) => {
+    const roadPosition = minBy(roadPositions[index] ?? [], (candidate) =>
+      Math.abs(getTurnDeg(headingDeg ?? 0, candidate.headingDeg)),
+    );
+    return roadPosition ? [{ category, ...roadPosition }] : [];
+  });
 }

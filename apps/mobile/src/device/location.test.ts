@@ -13,6 +13,7 @@ const GRANTED = {
   canAskAgain: true,
   expires: 'never',
 } as const;
+const UNDETERMINED = { ...GRANTED, status: Location.PermissionStatus.UNDETERMINED, granted: false };
 const watchPositionAsync = jest.mocked(Location.watchPositionAsync);
 
 function flushPromises() {
@@ -32,6 +33,19 @@ it.each([
   const permission = await location.getPermission();
 
   expect(permission).toEqual({ status: 'granted', canAskAgain: true, isApproximate });
+});
+
+it.each([
+  ['fine', 0],
+  ['coarse', 1],
+] as const)('asks again for a granted %s location %i times', async (accuracy, expectedCount) => {
+  const permission = { ...GRANTED, android: { accuracy } };
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission);
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(permission);
+
+  await location.requestPermission();
+
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('reports power saving as a restriction only on Android', async () => {
@@ -85,6 +99,7 @@ describe('watchPosition', () => {
     watchPositionAsync
       .mockRejectedValueOnce(new Error('Not authorized'))
       .mockResolvedValue({ remove: jest.fn() });
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(UNDETERMINED);
     jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(GRANTED);
     const unsubscribe = location.watchPosition(listener);
 

@@ -35,6 +35,11 @@ export const location: LocationService = {
   },
 
   async requestPermission() {
+    // On Android even a request that shows no prompt sends the app to the background for a moment.
+    const currentPermission = await location.getPermission();
+    const isSufficient = currentPermission.status === 'granted' && !currentPermission.isApproximate;
+    if (isSufficient) return currentPermission;
+
     const permission = toPermission(await Location.requestForegroundPermissionsAsync());
     restartPositionWatch();
     return permission;

@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({
     status: 'denied',
     canAskAgain: false,
@@ -78,6 +79,15 @@ it('shows a notification in the foreground too', async () => {
   const behavior = await foregroundHandler?.handleNotification(createResponse({}).notification);
 
   expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+});
+
+it('does not request a permission that it has', async () => {
+  const permission = { status: 'granted' } as Notifications.NotificationPermissionsStatus;
+  library.getPermissionsAsync.mockResolvedValueOnce(permission);
+
+  await notifications.requestPermission();
+
+  expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('reports a refusal that only the settings can change', async () => {

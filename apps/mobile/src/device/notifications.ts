@@ -52,6 +52,10 @@ export const notifications: NotificationService = {
   },
 
   async requestPermission() {
+    // A request would pause the Android activity just when the location task has to start.
+    const permission = await notifications.getPermission();
+    if (permission.status === 'granted') return permission;
+
     // Android 13 shows no prompt until the app has a channel.
     await createChannel('ride');
     return toPermission(await Notifications.requestPermissionsAsync());

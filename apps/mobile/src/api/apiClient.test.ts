@@ -1,4 +1,3 @@
-import { Networking } from 'react-native';
 import { createAppStore } from '../store/appStore';
 import { createApiClient } from './apiClient';
 import { createHttpClient } from './httpClient';
@@ -13,13 +12,16 @@ jest.mock('axios', () => {
   return jest.requireActual('axios/dist/browser/axios.cjs');
 });
 
+// React Native's type declarations omit this export.
+const { Networking } = jest.requireActual('react-native');
 const FILE = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', type: 'image/jpeg' };
 
 /** Returns the request that React Native's `XMLHttpRequest` hands to the native module. */
 async function captureUploadRequest() {
   const http = createHttpClient('http://127.0.0.1', createAppStore());
   const tokens = { getAccessToken: async () => 'token' } as TokenManager;
-  const sendRequest = jest.spyOn(Networking, 'sendRequest').mockImplementation(http.stop);
+  const sendRequest = jest.fn().mockImplementation(http.stop);
+  Networking.sendRequest = sendRequest;
 
   const image = { uri: FILE.uri, formDataPart: FILE as unknown as Blob };
   await Promise.allSettled([createApiClient(http, tokens).uploadPhoto('face', image)]);
@@ -33,7 +35,7 @@ async function captureUploadRequest() {
 it('leaves the content type of a photo upload to the native module', async () => {
   const { headers } = await captureUploadRequest();
 
-  expect(Object.keys(headers ?? {}).sort()).toEqual(['accept', 'accept-language', 'authorization']);
+  expect(Object.keys(headers).sort()).toEqual(['accept', 'accept-language', 'authorization']);
 });
 
 it('hands a photo to the native module as a file part', async () => {

@@ -146,7 +146,7 @@ export const driver: Translations['driver'] = {
   payment: {
     title: 'Collect from {{name}}',
     instruction: {
-      pix: 'Share your Pix key',
+      pix: 'Share your key',
       card: 'Use your card terminal',
       cash: 'Collect it in person',
     },

@@ -1,13 +1,15 @@
 import { apiRoutes } from '@pertinho/shared';
+import { expect } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import type { AppPage } from '../support/appPage';
 import { test } from '../support/fixtures';
 
 const LONG_NAME = 'Maria Aparecida dos Santos Albuquerque Figueiredo';
 
-/** The click waits until the sheet stops. A browser would scroll to a field that is still moving. */
-async function fillSheetField(app: AppPage, label: string, text: string): Promise<void> {
-  await app.getControl('textbox', label).click();
-  await app.fillField(label, text);
+/** A browser would scroll the page to a field whose sheet is still moving. */
+async function fillLongName(app: AppPage, t: TFunction): Promise<void> {
+  await expect(app.getControl('button', t('common.save'))).toBeInViewport({ ratio: 1 });
+  await app.fillField(t('account.name'), LONG_NAME);
 }
 
 test('profile', async ({ openApp, passenger, t }) => {
@@ -27,7 +29,7 @@ test('profile', async ({ openApp, passenger, t }) => {
   await app.pressButton(t('common.cancel'));
 
   await app.pressButton(new RegExp(`^${t('account.name')}`));
-  await fillSheetField(app, t('account.name'), LONG_NAME);
+  await fillLongName(app, t);
   await app.captureScreen('account-name');
 
   await app.pressButton(t('common.close'));
@@ -64,7 +66,7 @@ test('trusted contacts', async ({ openApp, passenger, t }) => {
   await app.captureScreen('account-contacts-empty');
 
   await app.pressButton(t('account.contacts.add'));
-  await fillSheetField(app, t('account.name'), LONG_NAME);
+  await fillLongName(app, t);
   await app.fillField(t('account.phone'), passenger.phone);
   await app.pressButton(t('common.save'));
   await app.captureScreen('account-contact-refused');

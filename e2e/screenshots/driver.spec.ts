@@ -48,7 +48,7 @@ test('onboarding', async ({ openApp, server, t }) => {
   await app.captureScreen('driver-photos-failed');
 
   await app.updateSettings({ isNetworkCut: false });
-  await app.pressButton(t('common.retry'));
+  await app.pressButton(new RegExp(t('common.retry')));
   await choosePhoto(app, t, 'vehicle');
   await expect(app.page.getByText(t('driver.photo.replace'))).toHaveCount(3);
   await app.captureScreen('driver-photos-uploaded');

@@ -83,6 +83,7 @@ describe('choice of driver', () => {
       origins.map((origin) => ({
         line: createRouteLine([origin, target]),
         elapsedTimesS: [0, origin.lng === NEAR_POSITION.lng ? 600 : 60],
+        signalOffsetsM: [],
       })),
     );
 

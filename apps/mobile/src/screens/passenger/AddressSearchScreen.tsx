@@ -111,13 +111,13 @@ export function AddressSearchScreen({
         }}
       />
       {!searchText && (
-        <>
-          <RecentDestinations onSelect={(address) => updateDraft({ [field]: address })} />
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t('passenger.search.hint', { city: city.name })}
-          </AppText>
-        </>
+        <RecentDestinations onSelect={(address) => updateDraft({ [field]: address })} />
       )}
+      <AppText variant="caption" color="onSurfaceVariant">
+        {searchText
+          ? t('passenger.search.dataCredit')
+          : t('passenger.search.hint', { city: city.name })}
+      </AppText>
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ export const passenger: Translations['passenger'] = {
     currentLocation: 'Current location',
     pickupPlaceholder: 'Where are you?',
     chooseOnMap: 'Drop a pin',
+    dataCredit: 'Addresses: © OpenStreetMap and IBGE',
     hint: 'Type a street and number, a neighbourhood or the name of a place in {{city}}.',
     emptyTitle: 'No address found',
     emptyMessage: 'Check what you typed, or drop a pin on the map.',

@@ -14,6 +14,7 @@ export const passenger = {
     currentLocation: 'Localização atual',
     pickupPlaceholder: 'Onde você está?',
     chooseOnMap: 'Marcar no mapa',
+    dataCredit: 'Endereços: © OpenStreetMap e IBGE',
     hint: 'Digite rua e número, bairro ou nome de um lugar em {{city}}.',
     emptyTitle: 'Nenhum endereço encontrado',
     emptyMessage: 'Confira o que você digitou ou marque o ponto no mapa.',

@@ -1,12 +1,12 @@
 -- Up Migration
 
--- Neither table holds a user, a ride or a time, so no row leads back to a trip.
+-- Neither table holds a user, a ride or a date, so no row leads back to a trip.
 
--- How long a city's recent rides took, and how long the default estimate gave them.
+-- How long a city's recent rides took against the estimate: overall, and by traffic period.
 CREATE TABLE city_speeds (
   city_id uuid PRIMARY KEY REFERENCES cities,
-  observed_duration_s double precision NOT NULL DEFAULT 0,
-  default_duration_s double precision NOT NULL DEFAULT 0
+  totals json,
+  totals_by_period json
 );
 
 -- The key is a grid cell and a direction, not an id of the map, so a new import keeps these rows.

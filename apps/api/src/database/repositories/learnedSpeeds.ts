@@ -1,4 +1,4 @@
-import type { CitySpeed, LearnedSpeeds, SegmentSpeed } from '../../services/eta/learnedSpeeds';
+import type { LearnedSpeeds, SegmentSpeed } from '../../services/eta/learnedSpeeds';
 import { getOnlyRow, type Database } from '../pool';
 
 interface SegmentRow extends SegmentSpeed {
@@ -11,21 +11,21 @@ export async function getLearnedSpeeds(
   cityId: string,
   segmentKeys: number[],
 ): Promise<LearnedSpeeds> {
-  const result = await database.query<CitySpeed & { segmentRows: SegmentRow[] }>(
-    `SELECT coalesce(sum(observed_duration_s), 0) AS "observedDurationS",
-       coalesce(sum(default_duration_s), 0) AS "defaultDurationS",
+  const result = await database.query<Omit<LearnedSpeeds, 'segments'> & { rows: SegmentRow[] }>(
+    `SELECT coalesce(totals, '{"observedS": 0, "expectedS": 0}') AS city,
+       coalesce(totals_by_period, '{}') AS periods,
        (SELECT coalesce(json_agg(segment), '[]') FROM (
           SELECT segment_key AS "segmentKey", weight_m AS "weightM",
             pace_s_per_m AS "paceSPerM", speed_mps AS "speedMps",
             arrival_heading_deg AS "arrivalHeadingDeg", arrival_vote_count AS "arrivalVoteCount"
           FROM segment_speeds WHERE city_id = $1 AND segment_key = ANY($2::bigint[])
-        ) AS segment) AS "segmentRows"
-     FROM city_speeds WHERE city_id = $1`,
+        ) AS segment) AS rows
+     FROM cities LEFT JOIN city_speeds ON city_id = id WHERE id = $1`,
     [cityId, segmentKeys],
   );
-  const { segmentRows, ...city } = getOnlyRow(result);
-  const segments = new Map(segmentRows.map(({ segmentKey, ...speed }) => [segmentKey, speed]));
-  return { city, segments };
+  const { city, periods, rows } = getOnlyRow(result);
+  const segments = new Map(rows.map(({ segmentKey, ...speed }) => [segmentKey, speed]));
+  return { city, periods, segments };
 }
 
 /** Makes other transactions that learn in this city wait, so that none overwrites another. */
@@ -40,11 +40,11 @@ export async function lockCitySpeeds(transaction: Database, cityId: string): Pro
 export async function saveLearnedSpeeds(
   transaction: Database,
   cityId: string,
-  { city, segments }: LearnedSpeeds,
+  { city, periods, segments }: LearnedSpeeds,
 ): Promise<void> {
   await transaction.query(
-    'UPDATE city_speeds SET observed_duration_s = $2, default_duration_s = $3 WHERE city_id = $1',
-    [cityId, city.observedDurationS, city.defaultDurationS],
+    'UPDATE city_speeds SET totals = $2, totals_by_period = $3 WHERE city_id = $1',
+    [cityId, city, periods],
   );
   const rows = [...segments].map(([segmentKey, speed]): SegmentRow => ({ segmentKey, ...speed }));
   await transaction.query(

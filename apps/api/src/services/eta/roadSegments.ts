@@ -17,12 +17,13 @@ const MAX_STEP_LENGTH_M = 10;
 const CELL_SIZE_DEG = 0.0003;
 const CELL_COLUMN_COUNT = Math.ceil(360 / CELL_SIZE_DEG);
 const DIRECTION_COUNT = 8;
+const SAME_DIRECTION_TOLERANCE_DEG = 60;
 
 // The router assumes empty roads. Traffic costs about the same per metre on every road, so a
 // factor alone would leave the avenues too fast.
 const ROUTER_TIME_FACTOR = 0.8;
 const TRAFFIC_DELAY_S_PER_M = 0.05;
-const SIGNAL_DELAY_S = 11;
+const SIGNAL_DELAY_S = 9;
 const SIGNAL_QUEUE_LENGTH_M = 50;
 
 const CRUISING_SPEED_MPS = 10;
@@ -54,6 +55,12 @@ function getSegmentKey({ lat, lng }: Position, bearingDeg: number): number {
   const column = Math.floor((lng + 180) / CELL_SIZE_DEG);
   const direction = Math.round((bearingDeg / 360) * DIRECTION_COUNT) % DIRECTION_COUNT;
   return (row * CELL_COLUMN_COUNT + column) * DIRECTION_COUNT + direction;
+}
+
+/** Returns the key of the same cell in the opposite direction. */
+export function getOppositeKey(segmentKey: number): number {
+  const direction = segmentKey % DIRECTION_COUNT;
+  return segmentKey - direction + ((direction + DIRECTION_COUNT / 2) % DIRECTION_COUNT);
 }
 
 function getDefaultSpeedMps(bearingsDeg: number[], index: number): number {
@@ -98,4 +105,8 @@ export function splitIntoSteps({ line, elapsedTimesS, signalOffsetsM }: RoadPath
 
 export function listSegmentKeys(steps: PathStep[]): number[] {
   return [...new Set(steps.map((step) => step.segmentKey))];
+}
+
+export function isSameDirection(firstDeg: number, secondDeg: number): boolean {
+  return Math.abs(getTurnDeg(firstDeg, secondDeg)) <= SAME_DIRECTION_TOLERANCE_DEG;
 }

@@ -1,19 +1,31 @@
-import { getBearingAtOffset, getClampedItem, type Position } from '@pertinho/shared';
+import {
+  getBearingAtOffset,
+  getClampedItem,
+  normalizeHeadingDeg,
+  type Position,
+} from '@pertinho/shared';
 import { sumBy } from 'es-toolkit';
 import type { RouteEnd, RoutingEngine } from '../../adapters/routingEngine';
 import {
   estimateStepDurationS,
   getConfidence,
   getSegment,
-  isSameDirection,
   type LearnedSpeeds,
 } from './learnedSpeeds';
-import { listSegmentKeys, splitIntoSteps, type SteppedPath } from './roadSegments';
+import {
+  getOppositeKey,
+  isSameDirection,
+  listSegmentKeys,
+  splitIntoSteps,
+  type SteppedPath,
+} from './roadSegments';
 import { estimateRoute, type PlannedRoute } from './routeEstimate';
 
 // Drivers keep to the roads that they know, so time on those counts less in the choice.
-const FAMILIAR_ROAD_DISCOUNT = 0.5;
-const MIN_ARRIVAL_VOTE_COUNT = 1;
+const FAMILIAR_ROAD_DISCOUNT = 0.45;
+// A street is one-way in practice if one direction has five times the passes, and five more.
+const ONE_WAY_WEIGHT_RATIO = 5;
+const ONE_WAY_WEIGHT_MARGIN_M = 150;
 // About once around a block.
 const MAX_ARRIVAL_DETOUR_M = 600;
 
@@ -33,7 +45,11 @@ function getChoiceCost({ steps }: SteppedPath, speeds: LearnedSpeeds): number {
 async function choosePath(city: CityRoads, origin: RouteEnd, target: RouteEnd) {
   const options = await city.routingEngine.findRouteOptions(city.cityId, origin, target);
   const paths = options.map(splitIntoSteps);
-  const speeds = await city.loadSpeeds(listSegmentKeys(paths.flatMap((path) => path.steps)));
+  const lastKeys = listSegmentKeys(paths.flatMap((path) => path.steps.slice(-1)));
+  const speeds = await city.loadSpeeds([
+    ...listSegmentKeys(paths.flatMap((path) => path.steps)),
+    ...lastKeys.map(getOppositeKey),
+  ]);
   const costs = paths.map((path) => getChoiceCost(path, speeds));
   return { path: getClampedItem(paths, costs.indexOf(Math.min(...costs))), speeds };
 }
@@ -45,9 +61,14 @@ async function choosePath(city: CityRoads, origin: RouteEnd, target: RouteEnd) {
 function findOtherArrivalHeadingDeg({ line, steps }: SteppedPath, speeds: LearnedSpeeds) {
   const lastStep = steps.at(-1);
   if (!lastStep) return null;
-  const { arrivalHeadingDeg, arrivalVoteCount } = getSegment(speeds, lastStep);
-  const isOther = !isSameDirection(arrivalHeadingDeg, getBearingAtOffset(line, line.lengthM));
-  return isOther && arrivalVoteCount >= MIN_ARRIVAL_VOTE_COUNT ? arrivalHeadingDeg : null;
+  const bearingDeg = getBearingAtOffset(line, line.lengthM);
+  const { weightM, arrivalHeadingDeg, arrivalVoteCount } = getSegment(speeds, lastStep.segmentKey);
+  if (arrivalVoteCount > 0) {
+    return isSameDirection(arrivalHeadingDeg, bearingDeg) ? null : arrivalHeadingDeg;
+  }
+  const opposite = getSegment(speeds, getOppositeKey(lastStep.segmentKey));
+  const isOneWay = opposite.weightM > weightM * ONE_WAY_WEIGHT_RATIO + ONE_WAY_WEIGHT_MARGIN_M;
+  return isOneWay ? normalizeHeadingDeg(bearingDeg + 180) : null;
 }
 
 /** Returns the route that the city's drivers most likely take, with its learned times. */
@@ -55,6 +76,7 @@ export async function planLikelyRoute(
   city: CityRoads,
   origin: RouteEnd,
   { lat, lng }: Position,
+  nowMs: number,
 ): Promise<PlannedRoute> {
   let choice = await choosePath(city, origin, { lat, lng });
   const headingDeg = findOtherArrivalHeadingDeg(choice.path, choice.speeds);
@@ -62,5 +84,5 @@ export async function planLikelyRoute(
     const other = await choosePath(city, origin, { lat, lng, headingDeg });
     if (other.path.line.lengthM - choice.path.line.lengthM <= MAX_ARRIVAL_DETOUR_M) choice = other;
   }
-  return estimateRoute(choice.path, choice.speeds, origin);
+  return estimateRoute(choice.path, choice.speeds, origin, nowMs);
 }

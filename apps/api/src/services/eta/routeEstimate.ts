@@ -1,11 +1,20 @@
 import { clampValue, encodePolyline, interpolateAtIndex, type RouteLine } from '@pertinho/shared';
-import { round } from 'es-toolkit';
+import { round, sum, sumBy } from 'es-toolkit';
 import type { RouteEnd } from '../../adapters/routingEngine';
-import { estimateStepDurationS, estimateStepSpeedMps, type LearnedSpeeds } from './learnedSpeeds';
-import type { SteppedPath } from './roadSegments';
+import {
+  estimateStepDurationS,
+  estimateStepSpeedMps,
+  getPeriodFactor,
+  type LearnedSpeeds,
+} from './learnedSpeeds';
+import type { PathStep, SteppedPath } from './roadSegments';
+import { getTrafficPeriod } from './trafficPeriods';
 
 // The time to set off and join the traffic.
 const DEPARTURE_DELAY_S = 20;
+// A route's time sets a price, so learning can take it only this far from the default estimate.
+const MIN_ROUTE_FACTOR = 0.5;
+const MAX_ROUTE_FACTOR = 2.5;
 
 export interface PlannedRoute {
   polyline: string;
@@ -18,16 +27,30 @@ export interface PlannedRoute {
   speedsMps: number[];
 }
 
-/** Corrects the router's times along `path` by what the city's rides have shown. */
+function estimateDurationsS(steps: PathStep[], speeds: LearnedSpeeds, period: number): number[] {
+  const durationsS = steps.map((step) => estimateStepDurationS(speeds, step));
+  const learnedS = sum(durationsS);
+  const defaultS = sumBy(steps, (step) => step.defaultDurationS);
+  const totalS = clampValue(
+    learnedS * getPeriodFactor(speeds, period),
+    defaultS * MIN_ROUTE_FACTOR,
+    defaultS * MAX_ROUTE_FACTOR,
+  );
+  return durationsS.map((durationS) => (durationS * totalS) / learnedS);
+}
+
+/** Corrects the router's times by what the city's rides have shown, for a departure at `nowMs`. */
 export function estimateRoute(
   { line, steps }: SteppedPath,
   speeds: LearnedSpeeds,
   origin: RouteEnd,
+  nowMs: number,
 ): PlannedRoute {
-  let durationS = origin.headingDeg == null && steps.length > 0 ? DEPARTURE_DELAY_S : 0;
+  const startsFromRest = origin.headingDeg == null && steps.length > 0;
+  let durationS = startsFromRest ? DEPARTURE_DELAY_S : 0;
   const elapsedTimesS = [0];
-  for (const step of steps) {
-    durationS += estimateStepDurationS(speeds, step);
+  for (const stepDurationS of estimateDurationsS(steps, speeds, getTrafficPeriod(origin, nowMs))) {
+    durationS += stepDurationS;
     elapsedTimesS.push(round(durationS, 1));
   }
   return {

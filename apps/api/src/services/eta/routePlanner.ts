@@ -53,11 +53,12 @@ async function findApproachPaths(
 
 /** The planner reads the speeds for each call, so every process sees a completed ride at once. */
 export function createRoutePlanner(context: BaseContext): RoutePlanner {
-  const { pool, routingEngine } = context;
+  const { pool, clock, routingEngine } = context;
   return {
     planRoute(cityId, origin, target) {
       const loadSpeeds = (segmentKeys: number[]) => getLearnedSpeeds(pool, cityId, segmentKeys);
-      return planLikelyRoute({ routingEngine, cityId, loadSpeeds }, origin, target);
+      const city = { routingEngine, cityId, loadSpeeds };
+      return planLikelyRoute(city, origin, target, clock.getNowMs());
     },
 
     async estimateApproaches(cityId, origins, target) {
@@ -69,7 +70,7 @@ export function createRoutePlanner(context: BaseContext): RoutePlanner {
       return origins.map((origin, index) => {
         const path = paths[index];
         if (!path) return estimateStraightApproach(origin, target);
-        const { distanceM, durationS } = estimateRoute(path, speeds, origin);
+        const { distanceM, durationS } = estimateRoute(path, speeds, origin, clock.getNowMs());
         return { distanceM, durationS };
       });
     },

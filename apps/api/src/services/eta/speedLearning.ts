@@ -9,9 +9,9 @@ import {
 } from '../../database/repositories/learnedSpeeds';
 import { getRide } from '../../database/repositories/rideViews';
 import { listTraceSamples } from '../../database/repositories/traces';
-import { addObservation, type LegObservation } from './learnedSpeeds';
 import { listSegmentKeys } from './roadSegments';
-import { observeLeg } from './speedObservation';
+import { observeLeg, type LegObservation } from './speedObservation';
+import { addObservation } from './speedUpdates';
 
 /** Leaves out the wait at the pickup, which lies between the legs. */
 async function observeRide({ pool, routingEngine }: BaseContext, ride: Ride) {
@@ -23,7 +23,8 @@ async function observeRide({ pool, routingEngine }: BaseContext, ride: Ride) {
   for (const { fromMs, toMs } of legPeriods) {
     if (fromMs === null || toMs === null) continue;
     const trace = await listTraceSamples(pool, ride.id, { fromMs, toMs });
-    observations.push(await observeLeg(routingEngine, ride.cityId, trace));
+    const observation = await observeLeg(routingEngine, ride.cityId, trace);
+    if (observation) observations.push(observation);
   }
   return observations;
 }

@@ -9,8 +9,8 @@ import {
 import { RoutingError, type RoadPath, type RoutingEngine } from '../../adapters/routingEngine';
 import { matchToLine, type LineMatch } from '../tracking/lineMatching';
 import { filterTrace, getDenoisedPath, splitAtGaps } from '../tracking/traceFilter';
-import type { LegObservation, ObservedStep } from './learnedSpeeds';
-import { splitIntoSteps } from './roadSegments';
+import { splitIntoSteps, type PathStep } from './roadSegments';
+import { getTrafficPeriod } from './trafficPeriods';
 
 // Longer than a red light: an errand or a wait, which says nothing about the road.
 const MAX_STOP_DURATION_MS = 120_000;
@@ -21,6 +21,19 @@ const END_MARGIN_M = 5;
 const ARRIVAL_STEP_COUNT = 4;
 const ARRIVAL_CHORD_M = 30;
 const NO_ARRIVAL = { steps: [], headingDeg: 0 };
+
+/** A step, and the time that one vehicle took for it. */
+export interface ObservedStep extends PathStep {
+  durationS: number;
+}
+
+/** What one driven leg shows. */
+export interface LegObservation {
+  period: number;
+  steps: ObservedStep[];
+  /** The last steps of the router's route, and the heading at which the vehicle really arrived. */
+  arrival: { steps: PathStep[]; headingDeg: number };
+}
 
 /** Removes the samples of each long stop, and splits `samples` there. */
 function splitAtLongStops(samples: LocationSample[]): LocationSample[][] {
@@ -98,14 +111,18 @@ async function observeArrival(
   };
 }
 
-/** Returns how long the vehicle of `trace` took on each step that it drove, and how it arrived. */
+/** Returns null if `trace` has no usable sample. */
 export async function observeLeg(
   routingEngine: RoutingEngine,
   cityId: string,
   trace: readonly LocationSample[],
-): Promise<LegObservation> {
+): Promise<LegObservation | null> {
   // A phone that mocks one position is not trusted for the others.
-  const samples = trace.some((sample) => sample.isMocked) ? [] : filterTrace(trace);
+  if (trace.some((sample) => sample.isMocked)) return null;
+  const samples = filterTrace(trace);
+  const [start] = samples;
+  if (!start) return null;
+
   const steps: ObservedStep[] = [];
   for (const section of splitAtGaps(samples).flatMap(splitAtLongStops)) {
     if (section.length < 2) continue;
@@ -113,5 +130,6 @@ export async function observeLeg(
     const path = await ignoreRoutingError(routingEngine.matchTrace(cityId, positions));
     if (path) steps.push(...measureSteps(path, section));
   }
-  return { steps, arrival: await observeArrival(routingEngine, cityId, samples) };
+  const arrival = await observeArrival(routingEngine, cityId, samples);
+  return { period: getTrafficPeriod(start, start.ts), steps, arrival };
 }

@@ -30,7 +30,7 @@ export interface RoadPath {
 
 export interface RoutingEngine {
   findRoute(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath>;
-  /** Returns the route of `findRoute`, followed by up to two that are nearly as good. */
+  /** Returns the best route, followed by up to two that are nearly as good. */
   findRouteOptions(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath[]>;
   /**
    * Returns a path per origin, or null where there is none. It is faster than `findRoute` for each,

@@ -1,4 +1,10 @@
-import type { LocationSample, TrackingUpdate } from '@pertinho/shared';
+import {
+  hasLowAccuracy,
+  projectOntoLine,
+  type LocationSample,
+  type RouteLine,
+  type TrackingUpdate,
+} from '@pertinho/shared';
 import { INITIAL_PACE, addToPace, applyPace, type RidePace } from '../eta/ridePace';
 import { getRemainingTimeS, getUsualSpeedMps, type PlannedRoute } from '../eta/routeEstimate';
 import { forecastDistancesM } from './forecast';
@@ -59,9 +65,18 @@ function followRoute(state: TrackingState): TrackingState {
   return { ...state, match, pace };
 }
 
-function estimateEtaS({ route, match, pace, update }: TrackingState): number | null {
+/** An inaccurate sample counts only for the progress that exceeds its error. */
+function getProgressM(line: RouteLine, { sample, match }: TrackingState): number {
+  const minOffsetM = match?.offsetM ?? 0;
+  if (!sample || !hasLowAccuracy(sample)) return minOffsetM;
+  const { offsetM } = projectOntoLine(line, sample, { minOffsetM });
+  return Math.max(minOffsetM, offsetM - (sample.accuracyM ?? 0));
+}
+
+function estimateEtaS(state: TrackingState): number | null {
+  const { route, pace, update } = state;
   if (!route) return null;
-  const offsetM = match?.offsetM ?? 0;
+  const offsetM = getProgressM(route.line, state);
   const etaS = Math.round(applyPace(pace, getRemainingTimeS(route, offsetM)));
   if (offsetM >= ROUTE_CONFIRMATION_M || update?.etaS == null) return etaS;
   return Math.min(etaS, update.etaS + MAX_UNCONFIRMED_ETA_RISE_S);

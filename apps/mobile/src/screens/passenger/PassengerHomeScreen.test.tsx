@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressBackButton } from '../../../test/backButton';
 import { createQuote, createRideSnapshot } from '../../../test/fixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
@@ -20,6 +21,16 @@ it('says when the search found no driver', async () => {
   api.emitEvent('ride:status', createRideSnapshot({ status: 'no_driver' }));
 
   expect(await screen.findByText('No drivers available, try again')).toBeOnTheScreen();
+});
+
+it("leaves a failed search on Android's back button", async () => {
+  const { api } = await renderSearch();
+  api.emitEvent('ride:status', createRideSnapshot({ status: 'no_driver' }));
+  await screen.findByText('No drivers available, try again');
+
+  pressBackButton();
+
+  expect(await screen.findByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
 });
 
 it("requests again with one tap after the driver's cancellation", async () => {

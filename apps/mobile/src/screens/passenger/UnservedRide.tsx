@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,6 +8,7 @@ import { MapSheet } from '../../components/MapSheet';
 import { Row } from '../../components/Row';
 import { TopBar } from '../../components/TopBar';
 import { useAppClient } from '../../hooks/AppClientContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useMapInsets } from '../../hooks/useMapInsets';
 import { RouteMap } from '../../map/RouteMap';
 import { EmergencyButton } from '../ride/EmergencyButton';
@@ -23,6 +25,7 @@ export function UnservedRide({ ride, ...endpoints }: RequestedRideProps) {
   const { insets, setSheetHeight } = useMapInsets();
   const { quote, canRequest, requestRide } = useQuote(endpoints);
   const option = quote?.options.find(({ category }) => category === ride.category);
+  useBackButton(dismissRide, useIsFocused());
 
   function openQuote() {
     continueBooking(endpoints);

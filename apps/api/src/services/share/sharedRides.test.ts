@@ -228,6 +228,21 @@ describe('an emergency link', () => {
     });
   });
 
+  it('does not show where the driver went between Finish and its late delivery', async () => {
+    const server = await startTestServer();
+    const testRide = await createRide(server, 'in_progress');
+    const { driver, ride } = testRide;
+    const token = await createEmergencyLink(server, testRide, 'passenger');
+    const lastRideSample = createNextSample(server, -550);
+    await uploadSamples(driver, [lastRideSample, createNextSample(server, -500)]);
+
+    await sendCommand(server, driver, ride, { type: 'finish', occurredAtMs: lastRideSample.ts });
+
+    expect((await readLink(server, token)).body).toMatchObject({
+      tracking: { ts: lastRideSample.ts },
+    });
+  });
+
   it('ends at its expiry', async () => {
     const server = await startTestServer();
     const testRide = await createRide(server, 'in_progress');

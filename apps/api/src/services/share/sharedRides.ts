@@ -35,6 +35,12 @@ async function findPhoneUpdate({ pool }: AppContext, userId: string, sinceMs: nu
   return sample && sample.ts >= sinceMs ? toTrackingUpdate(sample) : null;
 }
 
+/** A Finish that is delivered late leaves later samples in the trace. The link must not show them. */
+async function findLastRideUpdate({ pool }: AppContext, ride: Ride) {
+  const trace = await listTraceSamples(pool, ride.id, { toMs: ride.endedAtMs ?? undefined });
+  return toTrackingUpdate(trace.at(-1));
+}
+
 async function findShareLinkPosition(
   context: AppContext,
   { ride, tracking }: RideSnapshot,
@@ -59,9 +65,7 @@ async function findEmergencyPosition(
   if (positionSource === 'driver' && tracking) return { tracking, positionSource };
 
   const phoneUpdate = await findPhoneUpdate(context, userId, alertSample?.ts ?? ride.requestedAtMs);
-  // The driver's stream ends with the ride: where the driver goes next is not part of the alert.
-  const driverUpdate =
-    tracking ?? toTrackingUpdate((await listTraceSamples(context.pool, ride.id)).at(-1));
+  const driverUpdate = tracking ?? (await findLastRideUpdate(context, ride));
   return selectPosition(
     { tracking: phoneUpdate ?? toTrackingUpdate(alertSample), positionSource },
     { tracking: driverUpdate, positionSource: 'driver' },

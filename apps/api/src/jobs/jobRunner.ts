@@ -53,8 +53,15 @@ function startRunner(context: AppContext): Promise<Runner> {
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger,
-    // Without batching, a failure to store a job's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: {
+      worker: {
+        // One poll serves all the workers.
+        localQueue: { size: JOB_CONCURRENCY },
+        // Without batching, a failure to store a job's result is an unhandled rejection.
+        completeJobBatchDelay: 0,
+        failJobBatchDelay: 0,
+      },
+    },
   });
 }
 

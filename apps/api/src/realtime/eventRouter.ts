@@ -7,6 +7,7 @@ import { buildErrorResponse, toAppError } from '../errors/errorResponse';
 import { parseInput } from '../middleware/validation';
 import { authorizeCaller } from '../services/auth/authorization';
 import { consumeRateLimit } from '../services/rateLimits';
+import type { EventGrouper } from './eventGrouper';
 import { locationEventHandlers } from './locationEvents';
 import { rideEventHandlers } from './rideEvents';
 import { safetyEventHandlers } from './safetyEvents';
@@ -37,6 +38,7 @@ export function routeEvents(
   context: AppContext,
   socket: UserSocket,
   userLimiter: RateLimiterAbstract,
+  sampleGrouper: EventGrouper,
 ): void {
   async function handleEvent(name: unknown, payload: unknown): Promise<Acknowledgement<unknown>> {
     const { caller, language } = socket.data;
@@ -56,6 +58,7 @@ export function routeEvents(
   }
 
   socket.onAny(async (name: unknown, ...parameters: unknown[]) => {
+    if (name === 'driver:location') await sampleGrouper.joinGroup();
     const acknowledgement = await handleEvent(name, parameters[0]);
     const sendAcknowledgement = parameters.at(-1);
     if (typeof sendAcknowledgement === 'function') sendAcknowledgement(acknowledgement);

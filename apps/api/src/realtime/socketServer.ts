@@ -4,6 +4,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Server, type ServerOptions } from 'socket.io';
 import type { RealtimePublisher } from '../adapters/realtimePublisher';
 import type { AppContext, BaseContext } from '../context';
+import { createEventGrouper } from './eventGrouper';
 import { routeEvents } from './eventRouter';
 import { disconnectExpiredSockets, requireAuthentication } from './socketAuthentication';
 import { createSocketPublisher } from './socketPublisher';
@@ -37,6 +38,7 @@ export async function createRealtimeServer(
 ): Promise<RealtimeServer> {
   const io: SocketServer = new Server(SOCKET_SERVER_OPTIONS);
   const { publisher, closePublisher } = await createSocketPublisher(io, options);
+  const sampleGrouper = createEventGrouper(() => io.engine.clientsCount);
   const tcpSockets = new Set<TcpSocket>();
   let tokenExpiryTimer: NodeJS.Timeout | undefined;
 
@@ -45,7 +47,7 @@ export async function createRealtimeServer(
     attach(httpServer, context) {
       const userLimiter = new RateLimiterMemory({ points: USER_EVENTS_PER_MINUTE, duration: 60 });
       requireAuthentication(context, io, userLimiter);
-      io.on('connection', (socket) => routeEvents(context, socket, userLimiter));
+      io.on('connection', (socket) => routeEvents(context, socket, userLimiter, sampleGrouper));
       io.attach(httpServer);
       httpServer.on('connection', (tcpSocket) => {
         tcpSockets.add(tcpSocket);
@@ -63,6 +65,7 @@ export async function createRealtimeServer(
       }, CLOSE_TIMEOUT_MS);
       await io.close();
       clearTimeout(closeTimer);
+      await sampleGrouper.waitUntilIdle();
       closePublisher();
     },
   };

@@ -19,7 +19,7 @@ import {
 import { createRouteLine, projectOntoLine, type RouteLine } from './routeLine';
 
 // Driving the marker over a longer distance would replay the past, so it jumps.
-const MAX_CORRECTION_M = 120;
+const MAX_CORRECTION_M = 100;
 
 /** The marker's whole motion from one update until it comes to rest. */
 export interface MarkerState {

@@ -15,7 +15,7 @@ const MAX_KEYFRAME_COUNT = 300;
 // Above a car's, because the marker has to make up for a change that it learns of seconds late.
 const MAX_ACCELERATION_MPS2 = 12;
 const MAX_SPEED_MPS = 40;
-const MAX_REVERSE_SPEED_MPS = 2;
+const MAX_REVERSE_SPEED_MPS = 3;
 const MAX_TURN_RATE_DEG_PER_S = 120;
 // The marker catches up at this speed above the vehicle's, unless that would take longer than this.
 const CATCH_UP_SPEED_MPS = 6;

@@ -27,6 +27,7 @@ const SIGNAL_DELAY_S = 9;
 const SIGNAL_QUEUE_LENGTH_M = 50;
 
 const CRUISING_SPEED_MPS = 10;
+const SIGNAL_QUEUE_SPEED_MPS = 6.5;
 const RIGHT_ANGLE_SPEED_MPS = 4;
 /** A vehicle is slow for this many steps on each side of a turn. */
 const TURN_STEP_COUNT = 2;
@@ -63,7 +64,7 @@ export function getOppositeKey(segmentKey: number): number {
   return segmentKey - direction + ((direction + DIRECTION_COUNT / 2) % DIRECTION_COUNT);
 }
 
-function getDefaultSpeedMps(bearingsDeg: number[], index: number): number {
+function getCorneringSpeedMps(bearingsDeg: number[], index: number): number {
   const turnDeg = getTurnDeg(
     getClampedItem(bearingsDeg, index - TURN_STEP_COUNT),
     getClampedItem(bearingsDeg, index + TURN_STEP_COUNT),
@@ -72,10 +73,9 @@ function getDefaultSpeedMps(bearingsDeg: number[], index: number): number {
   return interpolateValue(CRUISING_SPEED_MPS, RIGHT_ANGLE_SPEED_MPS, sharpness);
 }
 
-function getDelaySPerM(signalOffsetsM: number[], offsetM: number): number {
+function isInSignalQueue(signalOffsetsM: number[], offsetM: number): boolean {
   const nextSignalM = signalOffsetsM.find((signalM) => signalM > offsetM) ?? Infinity;
-  const isInQueue = nextSignalM - offsetM <= SIGNAL_QUEUE_LENGTH_M;
-  return TRAFFIC_DELAY_S_PER_M + (isInQueue ? SIGNAL_DELAY_S / SIGNAL_QUEUE_LENGTH_M : 0);
+  return nextSignalM - offsetM <= SIGNAL_QUEUE_LENGTH_M;
 }
 
 export function splitIntoSteps({ line, elapsedTimesS, signalOffsetsM }: RoadPath): SteppedPath {
@@ -92,12 +92,15 @@ export function splitIntoSteps({ line, elapsedTimesS, signalOffsetsM }: RoadPath
   const steps = bearingsDeg.map((bearingDeg, index) => {
     const start = getClampedItem(boundaries, index);
     const end = getClampedItem(boundaries, index + 1);
-    const delayS = lengthM * getDelaySPerM(signalOffsetsM, index * lengthM);
+    const isInQueue = isInSignalQueue(signalOffsetsM, index * lengthM);
+    const queueDelaySPerM = isInQueue ? SIGNAL_DELAY_S / SIGNAL_QUEUE_LENGTH_M : 0;
+    const delayS = lengthM * (TRAFFIC_DELAY_S_PER_M + queueDelaySPerM);
+    const maxSpeedMps = isInQueue ? SIGNAL_QUEUE_SPEED_MPS : CRUISING_SPEED_MPS;
     return {
       segmentKey: getSegmentKey(interpolatePosition(start.position, end.position, 0.5), bearingDeg),
       lengthM,
       defaultDurationS: (end.timeS - start.timeS) * ROUTER_TIME_FACTOR + delayS,
-      defaultSpeedMps: getDefaultSpeedMps(bearingsDeg, index),
+      defaultSpeedMps: Math.min(getCorneringSpeedMps(bearingsDeg, index), maxSpeedMps),
     };
   });
   return { line, steps };

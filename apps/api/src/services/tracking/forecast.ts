@@ -4,7 +4,7 @@ import type { VehicleMotion } from './vehicleMotion';
 
 const FORECAST_DURATION_S = 8;
 // The share of a vehicle's difference from the usual speed that is left after each second.
-const DEVIATION_RETENTION = 0.92;
+const DEVIATION_RETENTION = 0.94;
 // A vehicle with no recent sample has most often just set off.
 const UNKNOWN_SPEED_DEVIATION_MPS = -1.5;
 const ARRIVAL_DECELERATION_MPS2 = 2;

@@ -9,7 +9,7 @@ const MAX_INTERVAL_S = 12;
 // Hard braking for half of a sample interval.
 const MAX_SPEED_CHANGE_MPS = 8;
 // The share of the last change in mean speed that has continued by the end of the interval.
-const BRAKING_TREND_RATIO = 0.5;
+const BRAKING_TREND_RATIO = 0.6;
 const ACCELERATING_TREND_RATIO = 0.25;
 
 export interface VehicleMotion {

@@ -15,7 +15,7 @@ export interface RouteEnd extends Position {
 }
 
 /** A position on a road, with one of that road's directions of travel. */
-export interface RoadPosition extends Position {
+interface RoadPosition extends Position {
   headingDeg: number;
 }
 

@@ -10,7 +10,7 @@ import { estimateRoute, type PlannedRoute } from './routeEstimate';
 const FALLBACK_DETOUR_RATIO = 1.3;
 const FALLBACK_SPEED_MPS = 7;
 
-export interface Approach {
+interface Approach {
   distanceM: number;
   durationS: number;
 }

@@ -18,7 +18,7 @@ const CRONTAB = ['30 6 * * * purgeExpiredData ?fill=1d', '* * * * * unlockAbando
 );
 
 /** A job can run late or more than once, so each handler checks the current state first. */
-export type JobHandlers = {
+type JobHandlers = {
   [Name in keyof JobPayloads]: (context: AppContext, payload: JobPayloads[Name]) => Promise<void>;
 };
 

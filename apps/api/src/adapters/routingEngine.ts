@@ -29,6 +29,7 @@ export interface RoadPath {
 }
 
 export interface RoutingEngine {
+  /** Returns the engine's default route, which it selects by time alone. */
   findRoute(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath>;
   /** Returns the best route, followed by up to two that are nearly as good. */
   findRouteOptions(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath[]>;

@@ -25,6 +25,8 @@ const MAX_ROAD_DISTANCE_M = 500;
 // Beyond this distance, a road with the vehicle's heading is not the road that it is on.
 const MAX_HEADING_ROAD_DISTANCE_M = 30;
 const ALTERNATE_COUNT = 2;
+// The fare counts kilometres. By time alone, a ring road wins that doubles them to save a minute.
+const DISTANCE_WEIGHTED_COSTING = { auto: { use_distance: 0.7 } };
 const MATCH_OPTIONS = { gps_accuracy: 15, turn_penalty_factor: 500 };
 
 const FAILURES_BY_ERROR_CODE: Record<number, RoutingFailure> = {
@@ -88,11 +90,11 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
     }
   }
 
-  async function findLegs(cityId: string, ends: RouteEnd[], alternateCount: number) {
+  async function findLegs(cityId: string, ends: RouteEnd[], options: Query = {}) {
     const requestRoute = (locations: Query[]) =>
       runAction<RouteResponse>(cityId, 'route', {
         locations,
-        alternates: alternateCount,
+        ...options,
         directions_type: 'none',
       });
     const response = await requestRoute(ends.map(createDirectedLocation)).catch(
@@ -115,12 +117,15 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
 
   return {
     async findRoute(cityId, origin, target) {
-      const { shape, summary } = getClampedItem(await findLegs(cityId, [origin, target], 0), 0);
+      const { shape, summary } = getClampedItem(await findLegs(cityId, [origin, target]), 0);
       return walkEdges(cityId, shape, summary.time);
     },
 
     async findRouteOptions(cityId, origin, target) {
-      const legs = await findLegs(cityId, [origin, target], ALTERNATE_COUNT);
+      const legs = await findLegs(cityId, [origin, target], {
+        alternates: ALTERNATE_COUNT,
+        costing_options: DISTANCE_WEIGHTED_COSTING,
+      });
       return Promise.all(legs.map(({ shape, summary }) => walkEdges(cityId, shape, summary.time)));
     },
 
@@ -128,6 +133,7 @@ export function createValhallaEngine(tilesDirectory: string): RoutingEngine {
       const response = await runAction<MatrixResponse>(cityId, 'matrix', {
         sources: origins.map(createLocation),
         targets: [createLocation(target)],
+        costing_options: DISTANCE_WEIGHTED_COSTING,
         shape_format: 'polyline6',
       });
       return Promise.all(

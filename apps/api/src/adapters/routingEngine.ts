@@ -31,7 +31,7 @@ export interface RoadPath {
 export interface RoutingEngine {
   /** Returns the engine's default route, which it selects by time alone. */
   findRoute(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath>;
-  /** Returns the best route, followed by up to two that are nearly as good. */
+  /** Returns the best route by time and distance, then up to two that are nearly as good. */
   findRouteOptions(cityId: string, origin: RouteEnd, target: RouteEnd): Promise<RoadPath[]>;
   /**
    * Returns a path per origin, or null where there is none. It is faster than `findRoute` for each,

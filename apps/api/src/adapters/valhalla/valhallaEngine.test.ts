@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { encodePolyline, getBearingAtOffset } from '@pertinho/shared';
 import { describe, expect, inject, it } from 'vitest';
-import { getTestPosition } from '../../../test/testCity';
+import { writeCityDirectory } from '../../../test/cityDirectoryWriter';
+import { TEST_CITY, getTestPosition } from '../../../test/testCity';
 import { RoutingError } from '../routingEngine';
+import { buildRoutingTiles } from './routingTiles';
 import { createValhallaEngine } from './valhallaEngine';
 
 const ORIGIN = getTestPosition(100, 0);
@@ -9,6 +12,21 @@ const TARGET = getTestPosition(900, 0);
 const OFF_MAP = getTestPosition(0, 3600);
 const cityId = inject('cityId');
 const engine = createValhallaEngine(inject('tilesDirectory'));
+
+/** Builds a city with a street of 2 km and a faster bypass of 4 km, and returns its id. */
+async function createBypassCity() {
+  const [entry, exit] = [getTestPosition(200, 0), getTestPosition(2200, 0)];
+  const street = [getTestPosition(0, 0), entry, exit, getTestPosition(2400, 0)];
+  const bypass = [entry, getTestPosition(200, 1000), getTestPosition(2200, 1000), exit];
+  const ways = [
+    { positions: street, tags: { highway: 'residential' } },
+    { positions: bypass, tags: { highway: 'trunk' } },
+  ];
+  const directory = join(inject('tilesDirectory'), 'bypass');
+  await writeCityDirectory(directory, { city: TEST_CITY, map: { nodes: [], ways } });
+  await buildRoutingTiles(join(directory, 'map.osm.pbf'), join(directory, 'routing'));
+  return 'bypass';
+}
 
 describe('findRoute', () => {
   it('follows the streets', async () => {
@@ -56,6 +74,14 @@ describe('findRoute', () => {
 });
 
 describe('findRouteOptions', () => {
+  it('prefers a street to a faster bypass of twice its length', async () => {
+    const bypassCityId = await createBypassCity();
+
+    const [path] = await engine.findRouteOptions(bypassCityId, ORIGIN, getTestPosition(2300, 0));
+
+    expect(path!.line.lengthM).toBeCloseTo(2200, -1);
+  });
+
   it('returns three different routes across the grid', async () => {
     const paths = await engine.findRouteOptions(cityId, ORIGIN, getTestPosition(1500, 1400));
 

@@ -40,6 +40,7 @@ export async function dropTemporaryDatabases(name: string): Promise<void> {
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [name],
   );
-  for (const { datname } of rows)
+  for (const { datname } of rows) {
     await queryDatabaseServer(`DROP DATABASE ${datname} WITH (FORCE)`);
+  }
 }

@@ -1,6 +1,6 @@
 import { apiRoutes } from '@pertinho/shared';
 import type { AppContext } from '../context';
-import { listNearbyVehicles } from '../services/dispatch/nearbyDrivers';
+import { listNearbyVehicles } from '../services/dispatch/nearbyVehicles';
 import { createQuote } from '../services/quotes';
 import type { MountRoute } from './contractRouter';
 

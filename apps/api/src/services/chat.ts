@@ -5,13 +5,14 @@ import type { Caller } from '../database/repositories/callers';
 import { insertMessage, listMessages } from '../database/repositories/messages';
 import { lockRide } from '../database/repositories/rides';
 import { ConflictError, ForbiddenError, ValidationError } from '../errors/appErrors';
+import { MINUTE_MS } from './durations';
 import { getVisibleRide } from './rides/rideAccess';
 import { clampCommandTime } from './rides/rideTimes';
 
 // Per sender, so that one party cannot use up the other's messages.
 const MAX_MESSAGE_COUNT_PER_SENDER = 200;
 // The phone states the time of typing, so without this limit a chat could be reopened at any time.
-const LATE_DELIVERY_PERIOD_MS = 30 * 60_000;
+const LATE_DELIVERY_PERIOD_MS = 30 * MINUTE_MS;
 
 /** A message that was typed during the ride is still stored if it is delivered shortly after. */
 function isChatOpen(ride: Ride, typedAtMs: number, nowMs: number): boolean {
@@ -34,8 +35,9 @@ async function storeMessage(
   const repeatedMessage = ownMessages.find((message) => message.clientId === clientId);
   if (repeatedMessage) return repeatedMessage;
 
-  if (caller.isSuspended && ride.startedAtMs === null)
+  if (caller.isSuspended && ride.startedAtMs === null) {
     throw new ForbiddenError('ACCOUNT_SUSPENDED');
+  }
   if (!isChatOpen(ride, occurredAtMs, nowMs)) throw new ConflictError('CHAT_CLOSED');
   if (ownMessages.length >= MAX_MESSAGE_COUNT_PER_SENDER) {
     throw new ConflictError('CHAT_LIMIT_REACHED');

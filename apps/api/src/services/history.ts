@@ -8,7 +8,6 @@ import type {
   apiRoutes,
 } from '@pertinho/shared';
 import type { AppContext } from '../context';
-import { getOnlyRow } from '../database/pool';
 import { getCity } from '../database/repositories/cities';
 import {
   listDistinctDestinations,
@@ -73,9 +72,7 @@ export async function getDriverTotals(
 
   const days = await listTotals('day', TOTALS_DAY_COUNT);
   const months = await listTotals('month', TOTALS_MONTH_COUNT);
-  return {
-    today: getOnlyRow({ rows: days }),
-    days: days.filter(hasRides),
-    months: months.filter(hasRides),
-  };
+  const [today] = days;
+  if (!today) throw new Error(`Expected ${TOTALS_DAY_COUNT} daily totals, received 0`);
+  return { today, days: days.filter(hasRides), months: months.filter(hasRides) };
 }

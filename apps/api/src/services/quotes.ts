@@ -20,8 +20,9 @@ import {
 import { UnprocessableError } from '../errors/appErrors';
 import type { PartyCaller } from './auth/authorization';
 import { listNearbyDrivers, rankByDrivingTime } from './dispatch/nearbyDrivers';
+import { MINUTE_MS } from './durations';
 
-const QUOTE_LIFETIME_MS = 5 * 60_000;
+const QUOTE_LIFETIME_MS = 5 * MINUTE_MS;
 const RANKED_DRIVER_COUNT_PER_CATEGORY = 3;
 
 function throwRoutingRefusal(error: unknown): never {

@@ -1,6 +1,6 @@
 import type { DriverApplication, DriverProfile } from '@pertinho/shared';
 import { ConflictError } from '../../errors/appErrors';
-import { getOnlyRow, isConstraintViolation, type Database } from '../pool';
+import { isConstraintViolation, type Database } from '../pool';
 import { toPhoto } from './photos';
 
 type DriverProfileRow = Omit<DriverProfile, 'facePhoto' | 'licencePhoto' | 'vehiclePhoto'> &
@@ -44,8 +44,9 @@ export async function findDriverProfile(
 }
 
 export async function getDriverProfile(database: Database, userId: string): Promise<DriverProfile> {
-  const profiles = await getDriverProfilesByUserId(database, [userId]);
-  return getOnlyRow({ rows: [...profiles.values()] });
+  const profile = await findDriverProfile(database, userId);
+  if (!profile) throw new Error(`userId ${userId} has no driver profile`);
+  return profile;
 }
 
 /** Stores the documents and the vehicle. Throws CPF_IN_USE or PLATE_IN_USE on a duplicate. */

@@ -1,4 +1,4 @@
-import type { FareRule, PaymentMethod, Ride, UserStatus } from '@pertinho/shared';
+import type { FareRule, PaymentMethod, Ride } from '@pertinho/shared';
 import { getOnlyRow, type Database } from '../pool';
 import type { StoredQuote } from './quotes';
 import { getRide, selectRides } from './rideViews';
@@ -117,15 +117,6 @@ export async function getRideFareRule(database: Database, rideId: string): Promi
     [rideId],
   );
   return getOnlyRow(result).fareRule;
-}
-
-/** Returns the status of a user who is joining a ride, and blocks its change until the commit. */
-export async function lockPartyStatus(transaction: Database, userId: string): Promise<UserStatus> {
-  const result = await transaction.query<{ status: UserStatus }>(
-    'SELECT status FROM users WHERE id = $1 FOR SHARE',
-    [userId],
-  );
-  return getOnlyRow(result).status;
 }
 
 export async function getPathPolyline(database: Database, rideId: string): Promise<string | null> {

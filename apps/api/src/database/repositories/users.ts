@@ -45,7 +45,9 @@ export async function findUser(database: Database, userId: string): Promise<User
 }
 
 export async function getUser(database: Database, userId: string): Promise<User> {
-  return getOnlyRow({ rows: await listUsers(database, [userId]) });
+  const user = await findUser(database, userId);
+  if (!user) throw new Error(`userId ${userId} is unregistered or erased`);
+  return user;
 }
 
 export async function findUserByPhone(
@@ -72,6 +74,15 @@ export async function lockUser(
     [userId],
   );
   return rows[0];
+}
+
+/** Returns the status of a user who is joining a ride, and blocks its change until the commit. */
+export async function lockPartyStatus(transaction: Database, userId: string): Promise<UserStatus> {
+  const result = await transaction.query<{ status: UserStatus }>(
+    'SELECT status FROM users WHERE id = $1 FOR SHARE',
+    [userId],
+  );
+  return getOnlyRow(result).status;
 }
 
 /** Locks and returns the user of `phone`. A new number gets a user with no role. */

@@ -1,7 +1,18 @@
+import type { UserStatus } from '@pertinho/shared';
 import type { Database } from '../../database/pool';
 import { findOpenRide } from '../../database/repositories/rideViews';
-import { isLastActiveOperator, lockUser, type UserRecord } from '../../database/repositories/users';
+import {
+  isLastActiveOperator,
+  lockPartyStatus,
+  lockUser,
+  type UserRecord,
+} from '../../database/repositories/users';
 import { ConflictError, ForbiddenError, UnauthenticatedError } from '../../errors/appErrors';
+
+function assertAccountActive(status: UserStatus): void {
+  if (status === 'deleted') throw new UnauthenticatedError();
+  if (status === 'suspended') throw new ForbiddenError('ACCOUNT_SUSPENDED');
+}
 
 /** Locks the caller's row, and refuses an account that was deleted since its token was checked. */
 export async function lockOwnAccount(transaction: Database, userId: string): Promise<UserRecord> {
@@ -16,8 +27,13 @@ export async function lockEditableAccount(
   userId: string,
 ): Promise<UserRecord> {
   const user = await lockOwnAccount(transaction, userId);
-  if (user.status === 'suspended') throw new ForbiddenError('ACCOUNT_SUSPENDED');
+  assertAccountActive(user.status);
   return user;
+}
+
+/** Refuses a suspended or deleted user. A concurrent suspension or deletion waits for the commit. */
+export async function lockActiveAccount(transaction: Database, userId: string): Promise<void> {
+  assertAccountActive(await lockPartyStatus(transaction, userId));
 }
 
 export async function assertNoOpenRide(database: Database, userId: string): Promise<void> {

@@ -23,7 +23,7 @@ export function createAddressEntries(data: CityData): NewAddressEntry[] {
     ...createStreetEntries(streetPoints),
   ].filter((entry) => getNameKey(entry.label));
 
-  // Where the neighbourhood is unknown, a well-known place nearby tells equal names apart.
+  // Where the neighbourhood is unknown, an important entry nearby distinguishes equal names.
   const listReferences = createSpatialIndex(
     entries.filter(
       ({ kind, importance }) => kind !== 'street' && importance >= MIN_REFERENCE_IMPORTANCE,

@@ -117,7 +117,7 @@ function parseRows(text: string): CnefeAddress[] {
   return addresses;
 }
 
-function checkCompleteness(text: string, addresses: CnefeAddress[]): void {
+function assertFileComplete(text: string, addresses: CnefeAddress[]): void {
   if (addresses.length === 0) throw new Error('the file has a header but no rows');
   if (SPREADSHEET_ROW_LIMITS.includes(addresses.length + 1)) {
     throw new Error(
@@ -134,7 +134,7 @@ function isRounded({ lat, lng }: Position): boolean {
   return ROUNDED_COORDINATE.test(String(lat)) || ROUNDED_COORDINATE.test(String(lng));
 }
 
-function checkCoordinates(addresses: CnefeAddress[], city: CityDefinition): void {
+function assertCoordinatesUsable(addresses: CnefeAddress[], city: CityDefinition): void {
   if (addresses.filter(isRounded).length > addresses.length / 2) {
     throw new Error(`the coordinates are rounded to 4 decimals or fewer; ${RESAVE_ADVICE}`);
   }
@@ -155,7 +155,7 @@ function checkCoordinates(addresses: CnefeAddress[], city: CityDefinition): void
 /** Parses the content of `addresses.csv`. It throws on any value that it could misread. */
 export function parseCnefeFile(text: string, city: CityDefinition): CnefeAddress[] {
   const addresses = parseRows(text);
-  checkCompleteness(text, addresses);
-  checkCoordinates(addresses, city);
+  assertFileComplete(text, addresses);
+  assertCoordinatesUsable(addresses, city);
   return addresses;
 }

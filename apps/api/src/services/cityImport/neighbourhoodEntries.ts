@@ -20,7 +20,10 @@ export type GetNeighbourhood = (position: Position) => string;
 
 function listOsmNeighbourhoods({ namedFeatures }: AddressSources) {
   return namedFeatures
-    .filter(({ tags, isClosed, positions }) => isNeighbourhood(tags) && (isClosed || !positions[1]))
+    .filter(
+      ({ tags, isClosed, positions }) =>
+        isNeighbourhood(tags) && (isClosed || positions.length === 1),
+    )
     .map((feature) => ({ ...feature, ...getCentroid(feature.positions) }));
 }
 

@@ -3,7 +3,7 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import type { CityDefinition } from '../../database/repositories/cities';
 import { getRoadKind, type OsmTags } from './osmTags';
 
-// Routes leave the service area, and a search for a place just outside it deserves an answer.
+// Routes leave the service area, and a search must find an address just outside it.
 const MAP_MARGIN_M = 10_000;
 
 type OsmElement = { id: number; tags?: OsmTags } & (
@@ -84,7 +84,9 @@ function createFeatures(elements: OsmElement[]): OsmFeature[] {
 /** Parses the content of `map.osm.pbf` and returns the features in and around `city`. */
 export async function parseOsmFile(content: Buffer, city: CityDefinition): Promise<OsmFeature[]> {
   const features = createFeatures(await decodeElements(content));
-  const roads = features.filter((feature) => feature.positions[1] && getRoadKind(feature.tags));
+  const roads = features.filter(
+    (feature) => feature.positions.length > 1 && getRoadKind(feature.tags),
+  );
   if (roads.length === 0) throw new Error('the file has no roads; it may be truncated');
   if (!roads.some((road) => road.positions.some((position) => isInsideCity(city, position)))) {
     throw new Error(

@@ -71,9 +71,9 @@ export function createPointOfInterestEntries(
     ...listOsmPointsOfInterest(sources, describePosition),
     ...listEstablishments(sources),
   ];
-  // One place can be a node, a building and several CNEFE rows.
+  // One point of interest can be a node, a building and several CNEFE rows.
   return Object.values(groupBy(pointsOfInterest, ({ label }) => getNameKey(label)))
-    .flatMap((namesakes) => clusterByDistance(namesakes, MAX_DUPLICATE_DISTANCE_M))
+    .flatMap((sameNameEntries) => clusterByDistance(sameNameEntries, MAX_DUPLICATE_DISTANCE_M))
     .flatMap((duplicates) => maxBy(duplicates, ({ importance }) => importance) ?? [])
     .map((entry) => ({
       ...entry,

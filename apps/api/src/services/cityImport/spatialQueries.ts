@@ -48,12 +48,14 @@ export function clusterByDistance<Item extends Position>(items: Item[], maxGapM:
   return clusters;
 }
 
-/** Returns whether a ray from `position` crosses the closed `ring` an odd number of times. */
+/** Returns whether a ray east from the position crosses the closed `ring` an odd number of times. */
 export function isInsideRing({ lat, lng }: Position, ring: Position[]): boolean {
+  const isNorthOfRay = (vertex: Position) => vertex.lat > lat;
   const crossings = ring.filter((from, index) => {
     const to = ring[index + 1];
-    if (!to || from.lat > lat === to.lat > lat) return false;
-    return lng < from.lng + ((lat - from.lat) / (to.lat - from.lat)) * (to.lng - from.lng);
+    if (!to || isNorthOfRay(from) === isNorthOfRay(to)) return false;
+    const crossingLng = from.lng + ((lat - from.lat) / (to.lat - from.lat)) * (to.lng - from.lng);
+    return lng < crossingLng;
   });
   return crossings.length % 2 === 1;
 }

@@ -1,25 +1,18 @@
 import {
   getDistanceM,
-  getTurnDeg,
   type FareRule,
-  type NearbyVehicle,
   type Offer,
   type Position,
   type Ride,
 } from '@pertinho/shared';
-import { minBy, round } from 'es-toolkit';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/pool';
 import {
   listAvailableDrivers,
   type AvailableDriver,
 } from '../../database/repositories/availableDrivers';
-import { listFareRules } from '../../database/repositories/fareRules';
 
 const MAX_SAMPLE_AGE_MS = 60_000;
-const MAX_NEARBY_VEHICLE_COUNT = 8;
-// Three decimals are a grid of about 110 m.
-const COARSE_DECIMAL_COUNT = 3;
 
 export type RankedDriver = AvailableDriver & Pick<Offer, 'pickupDistanceM' | 'pickupEtaS'>;
 
@@ -69,32 +62,4 @@ export async function rankByDrivingTime(
       return { ...driver, pickupDistanceM: approach.distanceM, pickupEtaS: approach.durationS };
     })
     .sort((first, second) => first.pickupEtaS - second.pickupEtaS);
-}
-
-function roundPosition({ lat, lng }: Position): Position {
-  return { lat: round(lat, COARSE_DECIMAL_COUNT), lng: round(lng, COARSE_DECIMAL_COUNT) };
-}
-
-/**
- * Returns the cars of the home map. Each stands on the road nearest to its rounded position, which is
- * too little detail to identify or follow a driver.
- */
-export async function listNearbyVehicles(
-  context: AppContext,
-  cityId: string,
-  position: Position,
-): Promise<NearbyVehicle[]> {
-  const fareRules = (await listFareRules(context.pool, cityId)).filter((rule) => rule.active);
-  const nearbyDrivers = await listNearbyDrivers(context, cityId, position, fareRules);
-  const drivers = nearbyDrivers.slice(0, MAX_NEARBY_VEHICLE_COUNT);
-  const roadPositions = await context.routingEngine.findRoadPositions(
-    cityId,
-    drivers.map(roundPosition),
-  );
-  return drivers.flatMap(({ category, headingDeg }, index) => {
-    const roadPosition = minBy(roadPositions[index] ?? [], (candidate) =>
-      Math.abs(getTurnDeg(headingDeg ?? 0, candidate.headingDeg)),
-    );
-    return roadPosition ? [{ category, ...roadPosition }] : [];
-  });
 }

@@ -3,7 +3,8 @@ import type { AppContext } from '../../context';
 import { runTransaction } from '../../database/pool';
 import { lockDriverAvailability } from '../../database/repositories/availableDrivers';
 import { insertOffer, listOfferStates } from '../../database/repositories/offers';
-import { getRideFareRule, lockPartyStatus, lockRide } from '../../database/repositories/rides';
+import { getRideFareRule, lockRide } from '../../database/repositories/rides';
+import { lockPartyStatus } from '../../database/repositories/users';
 import { scheduleDeadline } from '../rides/deadlines';
 import { announceOffer } from './driverNotices';
 import {

@@ -10,7 +10,7 @@ import {
 } from '../../database/repositories/offers';
 import { lockRide, updateRide } from '../../database/repositories/rides';
 import { ConflictError, NotFoundError } from '../../errors/appErrors';
-import { lockActiveAccount } from '../rides/accountLock';
+import { lockActiveAccount } from '../accounts/accountGuards';
 import { advanceSearch, scheduleSearchRetry } from './search';
 
 type OfferResponse = ClientEventBody<'offer:respond'>;

@@ -9,7 +9,7 @@ import { lockRide } from '../../database/repositories/rides';
 import { announceOfferClosed } from './driverNotices';
 import { advanceSearch, scheduleSearchRetry } from './search';
 
-/** Call after committing a driver's going offline, suspension or deletion. The search moves on. */
+/** Offers the ride to the next driver. Call it after the commit that makes a driver unavailable. */
 export async function withdrawPendingOffer(context: AppContext, driverId: string): Promise<void> {
   const nowMs = context.clock.getNowMs();
   const offer = await findPendingOffer(context.pool, driverId, nowMs);

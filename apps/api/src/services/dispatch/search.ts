@@ -74,7 +74,7 @@ async function applyDeadlines(
   return { ride, nextAction: 'publishEnding', expiredOffer };
 }
 
-/** Takes the step that the ride's search is due. It is safe to run at any time and concurrently. */
+/** Runs the next step of the ride's search. It is safe to run at any time and concurrently. */
 export async function advanceSearch(context: AppContext, rideId: string): Promise<void> {
   const { ride, nextAction, expiredOffer } = await runTransaction(
     context.pool,

@@ -7,7 +7,7 @@ export interface Term {
   /** What the word stands for: "avenida" for "av", "21" for "vinte e um" and "5" for "05". */
   canonical: string;
   phoneticKey: string;
-  /** A word such as "rua", which does not identify a place. */
+  /** A word such as "rua", which does not identify an entry. */
   isGeneric: boolean;
   /** A number or a single letter. Without either of its codes, "Rua 15-A" is another street. */
   isCode: boolean;

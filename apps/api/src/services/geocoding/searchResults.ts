@@ -54,10 +54,10 @@ function createResult(match: EntryMatch, knownNumbers: KnownHouseNumber[]): Scor
   };
 }
 
-function penalizeRepeats(namesakes: ScoredResult[]): ScoredResult[] {
-  return orderBy(namesakes, ['score'], ['desc']).map((namesake, rank) => ({
-    ...namesake,
-    score: namesake.score - rank * REPEATED_LABEL_PENALTY,
+function penalizeRepeats(sameLabelResults: ScoredResult[]): ScoredResult[] {
+  return orderBy(sameLabelResults, ['score'], ['desc']).map((scoredResult, rank) => ({
+    ...scoredResult,
+    score: scoredResult.score - rank * REPEATED_LABEL_PENALTY,
   }));
 }
 

@@ -39,7 +39,7 @@ export async function enforceSuspension(context: AppContext, userId: string): Pr
   await withdrawPendingOffer(context, userId);
 }
 
-/** On a deleted account it reserves the phone and the CPF, so that deleting first evades nothing. */
+/** On a deleted account it reserves the phone and the CPF, unless a new account already has them. */
 export async function suspendAccount(
   context: AppContext,
   decision: AccountDecision,

@@ -21,7 +21,7 @@ export function findPickupReachedAtMs({ pickup }: Ride, trace: LocationSample[])
   return filterTrace(trace).find((sample) => getDistanceM(sample, pickup) <= PICKUP_RADIUS_M)?.ts;
 }
 
-/** A ride that the passenger cut short covers the share of the route that its duration suggests. */
+/** For a ride that the passenger ended early, scales the quoted distance by the elapsed time. */
 function getQuotedDistanceM(ride: Ride, actualDurationS: number, endedBy: Role): number {
   if (endedBy !== 'passenger' || actualDurationS >= ride.durationS) return ride.distanceM;
   return Math.round((ride.distanceM * actualDurationS) / ride.durationS);
@@ -53,7 +53,7 @@ export async function buildCompletion(
   const actualDistanceM =
     actualDistance?.distanceM ?? getQuotedDistanceM(ride, actualDurationS, endedBy);
 
-  // The meter exceeds the estimate only if the ride's start, path and end are all known.
+  // The final fare exceeds the estimate only if the ride's start, path and end are all known.
   const canExceedEstimate =
     pickupReachedAtMs !== undefined &&
     !trace.some((sample) => sample.isMocked) &&

@@ -10,8 +10,9 @@ export async function getVisibleRide(
   caller: Caller,
   rideId: string,
 ): Promise<Ride> {
-  if (caller.role === 'operator' && !caller.isSuspended)
+  if (caller.role === 'operator' && !caller.isSuspended) {
     return getRide(database, rideId, 'operator');
+  }
 
   const ride = await getRide(database, rideId);
   if (caller.userId !== ride.passenger.id && caller.userId !== ride.driver?.id) {

@@ -12,9 +12,10 @@ import {
 import { lockRide, updateRide, type RideChange } from '../../database/repositories/rides';
 import { getRide } from '../../database/repositories/rideViews';
 import { announceOfferClosed } from '../dispatch/driverNotices';
+import { MINUTE_MS } from '../durations';
 import { scheduleDeadline } from './deadlines';
 
-const AUTO_CLOSE_DELAY_MS = 30 * 60_000;
+const AUTO_CLOSE_DELAY_MS = 30 * MINUTE_MS;
 
 /** A change of a ride, and the rows that commit with it. */
 export interface RidePlan {

@@ -83,8 +83,9 @@ async function planCommand(
     await reportStartAfterCancellation(context, ride);
   }
   if (ride.status === 'cancelled') throw new ConflictError('RIDE_CANCELLED');
-  if (caller.isSuspended && ride.startedAtMs === null)
+  if (caller.isSuspended && ride.startedAtMs === null) {
     throw new ForbiddenError('ACCOUNT_SUSPENDED');
+  }
 
   const change = await buildDriverChange(context, ride, command);
   return change && { change };
@@ -103,6 +104,6 @@ export async function applyRideCommand(
     const plan = await planCommand(context, caller, ride, command);
     return plan && { ...plan, commandClientId: clientId };
   });
-  // A repeat publishes too: the first attempt may have died between its commit and its event.
+  // A repeat publishes too: the first attempt may have failed between its commit and its event.
   return context.tracking.publishRideChange(rideId);
 }

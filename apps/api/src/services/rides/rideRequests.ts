@@ -9,8 +9,8 @@ import { runTransaction, type Database } from '../../database/pool';
 import { findQuote } from '../../database/repositories/quotes';
 import { findRideIdByClientId, insertRide } from '../../database/repositories/rides';
 import { ConflictError, UnprocessableError } from '../../errors/appErrors';
+import { lockActiveAccount } from '../accounts/accountGuards';
 import { advanceSearch, scheduleSearchRetry } from '../dispatch/search';
-import { lockActiveAccount } from './accountLock';
 
 type RideRequest = ParsedRouteInput<typeof apiRoutes.requestRide>['body'];
 

@@ -27,8 +27,9 @@ export function addContact(
     const user = await lockOwnAccount(transaction, userId);
     const contacts = await listTrustedContacts(transaction, userId);
     assertUsablePhone(contact.phone, user.phone, contacts);
-    if (contacts.length >= MAX_TRUSTED_CONTACT_COUNT)
+    if (contacts.length >= MAX_TRUSTED_CONTACT_COUNT) {
       throw new ConflictError('CONTACT_LIMIT_REACHED');
+    }
 
     await insertTrustedContact(transaction, userId, contact);
     return listTrustedContacts(transaction, userId);

@@ -1,4 +1,5 @@
 import { apiRoutes, clientEvents, type AccessRule, type RouteContract } from '@pertinho/shared';
+import { set } from 'es-toolkit/compat';
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../test/testServer';
 import { createOperator } from '../test/userFactories';
@@ -41,41 +42,41 @@ function listFieldPaths(value: unknown): string[][] {
   );
 }
 
-function replaceField<Input>(input: Input, [key, ...rest]: string[], value: unknown): Input {
-  if (key === undefined) return value as Input;
-  const copy = structuredClone(input) as Record<string, unknown>;
-  copy[key] = replaceField(copy[key], rest, value);
-  return copy as Input;
-}
-
-/** Sends each malformed value in each field of `endpoint`, as a caller who may use it. */
-async function sendMalformedValues(endpoint: string, { access }: AccessRule) {
+/** Sends each of `values` in each field of `endpoint`, as a caller who may use it. */
+async function sendMalformedValues(endpoint: string, { access }: AccessRule, values: unknown[]) {
   const server = await startTestServer();
   const targets = await createCallTargets(server);
   const callers = { ...targets, operator: await createOperator(server) };
   const caller = callers[(typeof access === 'string' ? undefined : access.at(-1)) ?? 'passenger'];
   const callEndpoint = await connectEndpoint(caller, endpoint);
-  const buildInput = () => buildValidInputs(targets, caller)[endpoint];
+  const buildInput = () => structuredClone(buildValidInputs(targets, caller)[endpoint]!);
   expect(buildInput(), 'the input in validCalls.ts').toBeDefined();
 
   const results = [];
   for (const path of listFieldPaths(buildInput())) {
-    for (const value of [WRONG_TYPE_VALUE, ...EXTREME_VALUES]) {
-      const error = await callEndpoint(replaceField(buildInput(), path, value));
+    for (const value of values) {
+      const error = await callEndpoint(set(buildInput(), path, value));
       results.push({ field: path.slice(1).join('.'), value, error });
     }
   }
   return results;
 }
 
-describe('malformed input', () => {
-  it.each(ENDPOINTS)('to %s names its field and is never a 500', async (endpoint, accessRule) => {
-    const results = await sendMalformedValues(endpoint, accessRule);
+describe.each(ENDPOINTS)('%s', (endpoint, accessRule) => {
+  it('names a field that has the wrong type', async () => {
+    const results = await sendMalformedValues(endpoint, accessRule, [WRONG_TYPE_VALUE]);
 
-    const unnamedResults = results
-      .filter(({ field, value }) => value === WRONG_TYPE_VALUE && !TOLERATED_FIELD.test(field))
-      .filter(({ field, error }) => !error?.fields?.[field]);
+    const unnamedResults = results.filter(
+      ({ field, error }) => !TOLERATED_FIELD.test(field) && !error?.fields?.[field],
+    );
     expect(unnamedResults).toEqual([]);
+  });
+
+  it('answers no malformed value with INTERNAL_ERROR', async () => {
+    const values = [WRONG_TYPE_VALUE, ...EXTREME_VALUES];
+
+    const results = await sendMalformedValues(endpoint, accessRule, values);
+
     expect(results.filter(({ error }) => error?.code === 'INTERNAL_ERROR')).toEqual([]);
   });
 });

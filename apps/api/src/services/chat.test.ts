@@ -21,6 +21,25 @@ function listMessages(reader: TestUser, ride: Ride) {
   return callApi(reader, apiRoutes.listMessages, { params: { rideId: ride.id } });
 }
 
+async function createRideWithPassengerMessages(messageCount: number) {
+  const server = await startTestServer();
+  const testRide = await createRide(server, 'accepted');
+  await server.context.pool.query(
+    `INSERT INTO messages (client_id, ride_id, sender_id, text, sent_at)
+     SELECT gen_random_uuid(), $1, $2, $3, now() FROM generate_series(1, $4)`,
+    [testRide.ride.id, testRide.passenger.id, TEXT, messageCount],
+  );
+  return { server, ...testRide };
+}
+
+async function createRideWithDeletedSender() {
+  const { server, passenger, driver, ride } = await createRideWithPassengerMessages(1);
+  await server.context.pool.query("UPDATE users SET status = 'deleted' WHERE id = $1", [
+    passenger.id,
+  ]);
+  return { server, driver, ride };
+}
+
 describe('sending a message', () => {
   it('delivers it to the other party', async () => {
     const { passenger, driver, ride } = await createRide(await startTestServer(), 'accepted');
@@ -94,20 +113,20 @@ describe('sending a message', () => {
     expect(response.body.error.code).toBe('CHAT_CLOSED');
   });
 
-  it("is refused past a sender's 200 messages, and only for that sender", async () => {
-    const server = await startTestServer();
-    const { passenger, driver, ride } = await createRide(server, 'accepted');
-    await server.context.pool.query(
-      `INSERT INTO messages (client_id, ride_id, sender_id, text, sent_at)
-       SELECT gen_random_uuid(), $1, $2, 'Oi', now() FROM generate_series(1, 200)`,
-      [ride.id, passenger.id],
-    );
+  it("is refused past a sender's 200 messages", async () => {
+    const { passenger, ride } = await createRideWithPassengerMessages(200);
 
-    const passengerResponse = await sendMessage(passenger, ride);
-    const driverResponse = await sendMessage(driver, ride);
+    const response = await sendMessage(passenger, ride);
 
-    expect(passengerResponse.body.error.code).toBe('CHAT_LIMIT_REACHED');
-    expect(driverResponse.status).toBe(200);
+    expect(response.body.error.code).toBe('CHAT_LIMIT_REACHED');
+  });
+
+  it("is accepted after the other party's 200 messages", async () => {
+    const { driver, ride } = await createRideWithPassengerMessages(200);
+
+    const response = await sendMessage(driver, ride);
+
+    expect(response.status).toBe(200);
   });
 
   it('stays open to a suspended passenger during the ride', async () => {
@@ -152,18 +171,19 @@ describe('reading messages', () => {
     expect(response.status).toBe(404);
   });
 
-  it("shows a deleted user's messages to operators only", async () => {
-    const server = await startTestServer();
-    const { passenger, driver, ride } = await createRide(server, 'accepted');
-    await sendMessage(passenger, ride);
-    await server.context.pool.query("UPDATE users SET status = 'deleted' WHERE id = $1", [
-      passenger.id,
-    ]);
+  it("hides a deleted user's messages from the other party", async () => {
+    const { driver, ride } = await createRideWithDeletedSender();
 
-    const driverResponse = await listMessages(driver, ride);
-    const operatorResponse = await listMessages(await createOperator(server), ride);
+    const response = await listMessages(driver, ride);
 
-    expect(driverResponse.body).toEqual([]);
-    expect(operatorResponse.body).toMatchObject([{ text: TEXT }]);
+    expect(response.body).toEqual([]);
+  });
+
+  it("shows a deleted user's messages to operators", async () => {
+    const { server, ride } = await createRideWithDeletedSender();
+
+    const response = await listMessages(await createOperator(server), ride);
+
+    expect(response.body).toMatchObject([{ text: TEXT }]);
   });
 });

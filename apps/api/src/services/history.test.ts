@@ -112,6 +112,15 @@ describe('GET /recent-destinations', () => {
 
     expect(response.body).toEqual([home, office]);
   });
+
+  it("omits another passenger's destinations", async () => {
+    const server = await startTestServer();
+    await createRide(server, 'closed');
+
+    const response = await callApi(await createPassenger(server), apiRoutes.listRecentDestinations);
+
+    expect(response.body).toEqual([]);
+  });
 });
 
 describe('GET /driver/totals', () => {
@@ -147,6 +156,25 @@ describe('GET /driver/totals', () => {
       days: [],
       months: [],
     });
+  });
+
+  it('omits a cancelled ride', async () => {
+    const server = await startTestServer();
+    const { passenger, driver, ride } = await createRide(server, 'accepted');
+    await sendCommand(server, passenger, ride, { type: 'cancel' });
+
+    const response = await callApi(driver, apiRoutes.getDriverTotals);
+
+    expect(response.body.today.rideCount).toBe(0);
+  });
+
+  it("omits another driver's ride", async () => {
+    const server = await startTestServer();
+    await createRide(server, 'closed');
+
+    const response = await callApi(await createDriver(server), apiRoutes.getDriverTotals);
+
+    expect(response.body.today.rideCount).toBe(0);
   });
 
   it.each([

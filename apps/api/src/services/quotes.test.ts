@@ -1,5 +1,5 @@
 import { apiRoutes, calculateFareCents, getMaxFareCents } from '@pertinho/shared';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { callApi } from '../../test/apiClient';
 import { requestQuote } from '../../test/rideActions';
 import { getTestAddress, getTestPosition } from '../../test/testCity';
@@ -94,6 +94,18 @@ describe('POST /quotes', () => {
   it('refuses a city with no active fare rule', async () => {
     const server = await startTestServer();
     await server.context.pool.query('UPDATE fare_rules SET active = false');
+
+    const response = await requestQuote(await createPassenger(server));
+
+    expect(response.body.error.code).toBe('NO_ACTIVE_CATEGORY');
+  });
+
+  it('refuses an inactive city', async () => {
+    const server = await startTestServer();
+    const { pool } = server.context;
+    await pool.query('UPDATE cities SET active = false');
+    // The reset between tests keeps the cities.
+    onTestFinished(async () => void (await pool.query('UPDATE cities SET active = true')));
 
     const response = await requestQuote(await createPassenger(server));
 

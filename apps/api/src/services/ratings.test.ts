@@ -1,7 +1,7 @@
 import { apiRoutes, type Ride } from '@pertinho/shared';
 import { describe, expect, it } from 'vitest';
 import { callApi } from '../../test/apiClient';
-import { fetchUserState, listStoredAlerts } from '../../test/rideActions';
+import { fetchUserState, listStoredAlerts, sendCommand } from '../../test/rideActions';
 import { createRide } from '../../test/rideFactories';
 import { startTestServer } from '../../test/testServer';
 import { createDriver, createPassenger, type TestUser } from '../../test/userFactories';
@@ -62,6 +62,16 @@ describe('POST /rides/:rideId/rating', () => {
     expect(response.body.error.code).toBe('RIDE_NOT_COMPLETED');
   });
 
+  it('refuses a cancelled ride', async () => {
+    const server = await startTestServer();
+    const { passenger, ride } = await createRide(server, 'accepted');
+    await sendCommand(server, passenger, ride, { type: 'cancel' });
+
+    const response = await submitRating(passenger, ride, { stars: 1 });
+
+    expect(response.body.error.code).toBe('RIDE_NOT_COMPLETED');
+  });
+
   it.each([
     { elapsedMs: WEEK_MS, body: { stars: 5 } },
     { elapsedMs: WEEK_MS + 1, body: { error: { code: 'RATING_PERIOD_ENDED' } } },
@@ -118,5 +128,16 @@ describe('POST /rides/:rideId/rating', () => {
     const response = await callApi(testRide[reader], apiRoutes.listHistory, { query: {} });
 
     expect(response.body.items).toMatchObject([{ ownRating }]);
+  });
+
+  it("is absent from the other party's ride details", async () => {
+    const { passenger, driver, ride } = await createRide(await startTestServer(), 'closed');
+    await submitRating(passenger, ride, { stars: 1, comment: 'Demorou' });
+
+    const response = await callApi(driver, apiRoutes.getRideDetails, {
+      params: { rideId: ride.id },
+    });
+
+    expect(response.body.ownRating).toBeNull();
   });
 });

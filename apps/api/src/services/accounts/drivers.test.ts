@@ -67,6 +67,19 @@ describe('the driver application', () => {
     expect(response.body.version).toBe(1);
   });
 
+  it('returns to pending when it is sent unchanged after a rejection', async () => {
+    const server = await startTestServer();
+    const { driver, application } = await createPendingDriver(server);
+    await callApi(await createOperator(server), apiRoutes.rejectDriver, {
+      params: { userId: driver.id },
+      body: { version: 1, reason: 'Sem vagas no momento' },
+    });
+
+    const response = await submitApplication(driver, application);
+
+    expect(response.body).toMatchObject({ approval: 'pending', version: 2 });
+  });
+
   it.each(['approved', 'rejected'] as const)(
     'returns from %s to pending when it changes',
     async (approval) => {

@@ -54,7 +54,16 @@ describe('signing in', () => {
     expect(await isSignedIn(passenger)).toBe(true);
   });
 
-  it("signs a driver's other device out of REST and its socket", async () => {
+  it("signs a driver's other device out", async () => {
+    const server = await startTestServer();
+    const driver = await createDriver(server);
+
+    await signIn(server, driver.phone);
+
+    expect(await isSignedIn(driver)).toBe(false);
+  });
+
+  it("closes the socket of a driver's other device", async () => {
     const server = await startTestServer();
     const driver = await createDriver(server);
     const { socket } = await connectSocket(driver);
@@ -62,13 +71,12 @@ describe('signing in', () => {
 
     await signIn(server, driver.phone);
 
-    expect(await isSignedIn(driver)).toBe(false);
     expect(await disconnection).toBe('io server disconnect');
   });
 });
 
 describe('refreshing tokens', () => {
-  it('replaces an expired access token and rotates the refresh token', async () => {
+  it('replaces an expired access token', async () => {
     const server = await startTestServer();
     const first = await signIn(server);
     await server.advanceTime(DAY_MS);
@@ -76,6 +84,14 @@ describe('refreshing tokens', () => {
     const second = await refreshTokens(server, first);
 
     expect(await isSignedIn(second)).toBe(true);
+  });
+
+  it('rotates the refresh token', async () => {
+    const server = await startTestServer();
+    const first = await signIn(server);
+
+    const second = await refreshTokens(server, first);
+
     expect(second.refreshToken).not.toBe(first.refreshToken);
   });
 

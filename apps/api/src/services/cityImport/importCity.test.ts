@@ -63,8 +63,8 @@ describe('a re-import', () => {
     const { pool } = server.context;
     const { cityId } = await importSampleCity(server);
     const inserted = await pool.query(
-      'INSERT INTO city_speeds (city_id, observed_duration_s) VALUES ($1, 600) RETURNING *',
-      [cityId],
+      'INSERT INTO city_speeds (city_id, totals) VALUES ($1, $2) RETURNING *',
+      [cityId, { observedS: 600, expectedS: 500 }],
     );
 
     await importSampleCity(server);

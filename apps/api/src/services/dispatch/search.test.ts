@@ -25,8 +25,8 @@ async function ignoreOffers(server: TestServer, driver: TestDriver, offerCount: 
   }
 }
 
-/** A job that a killed worker has locked does not run for hours, as if it were deleted. */
-async function loseNextSearchJob({ context }: TestServer) {
+/** Simulates a killed worker, whose locked job does not run. */
+async function deleteNextSearchJob({ context }: TestServer) {
   await context.pool.query(`
     DELETE FROM graphile_worker._private_jobs WHERE id = (
       SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'advanceSearch'
@@ -64,12 +64,12 @@ describe('offer timeout', () => {
     expect(await fetchOffer(nextDriver)).toMatchObject({ rideId: ride.id });
   });
 
-  it('moves to the next driver within 5 s when the expiry job dies with its process', async () => {
+  it('moves to the next driver within 5 s when the worker of the expiry job is killed', async () => {
     const server = await startTestServer();
     const { ride } = await createOfferedRide(server);
     const nextDriver = await createDriver(server);
 
-    await loseNextSearchJob(server);
+    await deleteNextSearchJob(server);
     await server.advanceTime(OFFER_TIMEOUT_MS + 5_000);
 
     expect(await fetchOffer(nextDriver)).toMatchObject({ rideId: ride.id });

@@ -28,7 +28,7 @@ describe('searching for a name', () => {
     ['an unfinished word', 'hosp', 'Hospital Municipal'],
     ['a missing letter', 'hosptal municipal', 'Hospital Municipal'],
     ['swapped letters', 'vragas', AVENUE],
-    ['spelling by ear', 'konseissao', 'Rua Nossa Senhora da Conceição'],
+    ['a phonetic spelling', 'konseissao', 'Rua Nossa Senhora da Conceição'],
     ['a reference alone', 'perto da rodoviaria', 'Terminal Governador Lima'],
     ['a full name among unknown words', 'orla e quiosques da beira rio', 'Avenida Beira Rio'],
     ['the wrong street type', 'rua getulio vargas', AVENUE],
@@ -62,7 +62,7 @@ describe('searching for a name', () => {
     expect(results.map(({ detail }) => detail).sort()).toEqual(['Jardim América', 'São José']);
   });
 
-  it('describes a street of an unknown neighbourhood by a place nearby', async () => {
+  it('describes a street of an unknown neighbourhood by a point of interest nearby', async () => {
     const results = await searchSampleCity('rua projetada');
 
     expect(results.map(({ detail }) => detail)).toContain('Perto de Escola do Campo');

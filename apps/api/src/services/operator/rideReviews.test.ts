@@ -58,8 +58,8 @@ describe("the operators' rides", () => {
   it.each([
     { action: 'cancel', status: 'cancelled' },
     { action: 'finish', status: 'completed' },
-  ] as const)('ends a ride as $status and records the decision', async ({ action, status }) => {
-    const { server, operator, params } = await createReviewedRide('in_progress');
+  ] as const)('ends a ride as $status', async ({ action, status }) => {
+    const { operator, params } = await createReviewedRide('in_progress');
 
     const response = await callApi(operator, apiRoutes.endRide, {
       params,
@@ -67,6 +67,13 @@ describe("the operators' rides", () => {
     });
 
     expect(response.body.ride.status).toBe(status);
+  });
+
+  it.each(['cancel', 'finish'] as const)('records the decision to %s a ride', async (action) => {
+    const { server, operator, params } = await createReviewedRide('in_progress');
+
+    await callApi(operator, apiRoutes.endRide, { params, body: { action, reason } });
+
     expect(await queryRows(server, 'SELECT * FROM operator_decisions')).toMatchObject([
       { operator_id: operator.id, ride_id: params.rideId, reason },
     ]);

@@ -11,8 +11,8 @@ import {
   suspendAccount,
 } from '../../../test/accountFlows';
 import { callApi, connectSocket } from '../../../test/apiClient';
+import { requestQuote, requestRide } from '../../../test/rideActions';
 import { createRide } from '../../../test/rideFactories';
-import { getTestAddress } from '../../../test/testCity';
 import { startTestServer, type TestServer } from '../../../test/testServer';
 import { createOperator, createPassenger, type TestUser } from '../../../test/userFactories';
 import { DAY_MS } from '../durations';
@@ -22,14 +22,21 @@ function deleteAccount(user: Pick<TestUser, 'url' | 'accessToken'>) {
 }
 
 describe('deleting an account', () => {
-  it('fault case 11: revokes its token and closes its socket', async () => {
+  it('fault case 11: revokes its token', async () => {
+    const passenger = await createPassenger(await startTestServer());
+
+    await deleteAccount(passenger);
+
+    expect((await callApi(passenger, apiRoutes.getUserState)).status).toBe(401);
+  });
+
+  it('fault case 11: closes its socket', async () => {
     const passenger = await createPassenger(await startTestServer());
     const { socket } = await connectSocket(passenger);
     const disconnection = new Promise((resolve) => socket.on('disconnect', resolve));
 
     await deleteAccount(passenger);
 
-    expect((await callApi(passenger, apiRoutes.getUserState)).status).toBe(401);
     expect(await disconnection).toBe('io server disconnect');
   });
 
@@ -42,14 +49,34 @@ describe('deleting an account', () => {
     expect((await signIn(server, passenger.phone)).user).toBeNull();
   });
 
-  it('hides the passenger from the driver at once, but not from operators', async () => {
-    const server = await startTestServer();
-    const { passenger, driver } = await createRide(server, 'closed');
+  it('hides the passenger and both addresses from the driver at once', async () => {
+    const { passenger, driver } = await createRide(await startTestServer(), 'closed');
 
     await deleteAccount(passenger);
 
     const { body: history } = await callApi(driver, apiRoutes.listHistory);
-    expect(history.items).toMatchObject([{ ride: { passenger: { name: null }, pickup: null } }]);
+    expect(history.items).toMatchObject([
+      { ride: { passenger: { name: null }, pickup: null, destination: null } },
+    ]);
+  });
+
+  it('hides the driver and the vehicle from the passenger at once', async () => {
+    const { passenger, driver } = await createRide(await startTestServer(), 'closed');
+
+    await deleteAccount(driver);
+
+    const { body: history } = await callApi(passenger, apiRoutes.listHistory);
+    expect(history.items).toMatchObject([
+      { ride: { driver: { name: null, photoUrl: null }, vehicle: null } },
+    ]);
+  });
+
+  it('keeps the account visible to operators until erasure', async () => {
+    const server = await startTestServer();
+    const { passenger } = await createRide(server, 'closed');
+
+    await deleteAccount(passenger);
+
     const { body: account } = await getAccount(server, passenger.id);
     expect(account.user).toMatchObject({ name: passenger.name, status: 'deleted' });
   });
@@ -68,18 +95,11 @@ describe('deleting an account', () => {
 
   it('never succeeds together with a concurrent ride request', { repeats: 5 }, async () => {
     const passenger = await createPassenger(await startTestServer());
-    const route = { pickup: getTestAddress(0, 0), destination: getTestAddress(2000, 0) };
-    const { body: quote } = await callApi(passenger, apiRoutes.createQuote, { body: route });
-    const body = {
-      clientId: crypto.randomUUID(),
-      quoteId: quote.id,
-      category: 'car',
-      paymentMethod: 'cash',
-    } as const;
+    const { body: quote } = await requestQuote(passenger);
 
     const responses = await Promise.all([
       deleteAccount(passenger),
-      callApi(passenger, apiRoutes.requestRide, { body }),
+      requestRide(passenger, { quoteId: quote.id }),
     ]);
 
     expect(responses.map(({ status }) => status)).toBeOneOf([
@@ -192,6 +212,15 @@ describe('the delay before erasure', () => {
     await raiseEmergency(server, driver, ride.id);
 
     expect(await measureErasureDelayDays(server)).toBe(29);
+  });
+
+  it("is not extended by an alert on another user's ride", async () => {
+    const { server } = await deletePassengerAfterRide(2);
+    const { passenger, ride } = await createRide(server, 'closed');
+
+    await raiseEmergency(server, passenger, ride.id);
+
+    expect(await measureErasureDelayDays(server)).toBe(5);
   });
 
   it('becomes 29 days when the deleted account is suspended', async () => {

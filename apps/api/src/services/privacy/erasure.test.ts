@@ -1,4 +1,4 @@
-import { apiRoutes, type RouteContract, type RouteInput } from '@pertinho/shared';
+import { apiRoutes, type Position, type RouteContract, type RouteInput } from '@pertinho/shared';
 import { describe, expect, it } from 'vitest';
 import {
   buildApplication,
@@ -11,7 +11,7 @@ import {
 import { callApi } from '../../../test/apiClient';
 import { getTestPosition } from '../../../test/testCity';
 import { startTestServer, type TestServer } from '../../../test/testServer';
-import { createOperator } from '../../../test/userFactories';
+import { createOperator, createPassenger } from '../../../test/userFactories';
 import { DAY_MS, MINUTE_MS } from '../durations';
 
 type Account = Awaited<ReturnType<typeof registerAccount>>;
@@ -82,7 +82,7 @@ async function createAccounts(server: TestServer) {
   return { passenger, driver };
 }
 
-async function uploadSample(server: TestServer, user: Account, { lat, lng }: typeof PICKUP) {
+async function uploadSample(server: TestServer, user: Account, { lat, lng }: Position) {
   const sample = {
     lat,
     lng,
@@ -135,12 +135,18 @@ async function createFullHistory() {
     await callSuccessfully(party, apiRoutes.raiseEmergency, { body: buildCommand() });
     await uploadSample(server, party, PICKUP);
   }
-  for (const type of ['arrive', 'start', 'finish', 'reportUnpaid'] as const) {
+  const driverSteps = [
+    { type: 'arrive', nextPosition: getTestPosition(400, 200) },
+    { type: 'start', nextPosition: DESTINATION },
+    { type: 'finish', nextPosition: getTestPosition(400, 200) },
+    { type: 'reportUnpaid', nextPosition: getTestPosition(400, 200) },
+  ] as const;
+  for (const { type, nextPosition } of driverSteps) {
     await callSuccessfully(driver, apiRoutes.sendRideCommand, {
       body: { ...buildCommand(), type },
     });
     await server.advanceTime(MINUTE_MS);
-    await uploadSample(server, driver, type === 'start' ? DESTINATION : getTestPosition(400, 200));
+    await uploadSample(server, driver, nextPosition);
   }
   await callSuccessfully(passenger, apiRoutes.submitRating, {
     params,
@@ -203,6 +209,32 @@ describe('erasure', () => {
     expect(await queryRows(server, 'SELECT quoted_polyline, path_polyline FROM rides')).toEqual([
       { quoted_polyline: null, path_polyline: null },
     ]);
+  });
+
+  it("keeps the other party's own data", async () => {
+    const { server, passenger } = await createFullHistory();
+
+    await eraseAccounts(server, passenger);
+
+    expect(await findTablesContaining(server, PERSONAL_TEXTS.driver)).toEqual([
+      'driver_profiles',
+      'operator_decisions',
+      'rides',
+      'trusted_contacts',
+      'users',
+      'vehicles',
+    ]);
+  });
+
+  it('keeps the data of users who had no ride with the erased one', async () => {
+    const { server } = await createFullHistory();
+    const personalTexts = Object.values(PERSONAL_TEXTS).flat();
+    const expectedTables = await findTablesContaining(server, personalTexts);
+    await callSuccessfully(await createPassenger(server), apiRoutes.deleteAccount);
+
+    await server.advanceTime(0);
+
+    expect(await findTablesContaining(server, personalTexts)).toEqual(expectedTables);
   });
 
   it.each([

@@ -73,6 +73,18 @@ describe('final fare', () => {
     expect(ride.finalFareCents).toBe(860);
   });
 
+  it('bills nothing of the drive between Finish and its late delivery', async () => {
+    const server = await startTestServer();
+    const { driver, ride } = await createRide(server, 'in_progress');
+    await recordDrive(server, ride, { fromEastM: 0, toEastM: 2000 });
+    const occurredAtMs = server.clock.getNowMs();
+    await recordDrive(server, ride, { fromEastM: 2000, toEastM: 3000 });
+
+    const response = await sendCommand(server, driver, ride, { type: 'finish', occurredAtMs });
+
+    expect(response.body.ride.finalFareCents).toBe(860);
+  });
+
   it('bills an early Start from the first sample within 200 m of the pickup', async () => {
     const server = await startTestServer();
     const testRide = await createRide(server, 'in_progress');

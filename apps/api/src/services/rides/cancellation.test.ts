@@ -221,6 +221,29 @@ describe("driver's cancellation", () => {
     expect(response.body.error.code).toBe('NO_SHOW_TOO_EARLY');
   });
 
+  it('starts the no-show timer only once the driver has tapped Arrived', async () => {
+    const server = await startTestServer();
+    const { driver, ride } = await createRide(server, 'accepted');
+    await recordDrive(server, ride, { fromEastM: 0, toEastM: 0 });
+    await server.advanceTime(NO_SHOW_DELAY_MS);
+    await sendCommand(server, driver, ride, { type: 'arrive' });
+
+    const response = await sendCommand(server, driver, ride, CANCEL_FOR_NO_SHOW);
+
+    expect(response.body.error.code).toBe('NO_SHOW_TOO_EARLY');
+  });
+
+  it('refuses a no-show after Start', async () => {
+    const server = await startTestServer();
+    const { driver, ride } = await createRide(server, 'in_progress');
+    await recordDrive(server, ride, { fromEastM: 0, toEastM: 0 });
+    await server.advanceTime(NO_SHOW_DELAY_MS);
+
+    const response = await sendCommand(server, driver, ride, CANCEL_FOR_NO_SHOW);
+
+    expect(response.status).toBe(422);
+  });
+
   it('refuses a no-show from a driver who never came near the pickup', async () => {
     const server = await startTestServer();
     const { driver, ride } = await createRide(server, 'driver_arrived');

@@ -208,6 +208,20 @@ describe('closing a ride', () => {
     expect(response.body.ride).toMatchObject({ paymentConfirmed: true, collectedFareCents: 910 });
   });
 
+  it('keeps the time of the automatic close after a late payment', async () => {
+    const server = await startTestServer();
+    const { driver, ride } = await createFinishedRide(server);
+    const expectedClosedAtMs = server.clock.getNowMs() + 30 * MINUTE_MS;
+    await server.advanceTime(HOUR_MS);
+
+    const response = await sendCommand(server, driver, ride, {
+      type: 'confirmPayment',
+      collectedFareCents: 910,
+    });
+
+    expect(response.body.ride.closedAtMs).toBe(expectedClosedAtMs);
+  });
+
   it('keeps the first confirmed amount', async () => {
     const server = await startTestServer();
     const { driver, ride } = await createRide(server, 'closed');

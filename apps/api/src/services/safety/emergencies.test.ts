@@ -10,6 +10,7 @@ import {
 } from '../../../test/accountFlows';
 import { callApi, connectSocket } from '../../../test/apiClient';
 import { createRide } from '../../../test/rideFactories';
+import { flushEvents } from '../../../test/streamFactories';
 import { getTestPosition } from '../../../test/testCity';
 import { startTestServer, type TestServer } from '../../../test/testServer';
 import { createOperator, setUserPosition } from '../../../test/userFactories';
@@ -30,6 +31,19 @@ async function createScenario(options?: Parameters<typeof startTestServer>[0]) {
     await server.advanceTime(0);
   }
   return { server, passenger, driver, ride, operator: await createOperator(server), raiseAlerts };
+}
+
+/** Delivers an alert three hours after its tap, when the ride has ended. */
+async function deliverLateAlert() {
+  const { server, passenger, ride, operator } = await createScenario();
+  const occurredAtMs = server.clock.getNowMs() + MINUTE_MS;
+  await server.advanceTime(3 * HOUR_MS);
+  await callApi(operator, apiRoutes.endRide, {
+    params: { rideId: ride.id },
+    body: { action: 'finish', reason: 'Sem sinal' },
+  });
+  const { body: receipt } = await raiseEmergency(server, passenger, ride.id, { occurredAtMs });
+  return { receipt, occurredAtMs, deliveredAtMs: server.clock.getNowMs() };
 }
 
 function listSmsTexts(server: TestServer, phone: string): string[] {
@@ -54,19 +68,28 @@ describe('an emergency alert', () => {
     });
   });
 
-  it('notifies operators and never the other party', async () => {
-    const { server, driver, operator, raiseAlerts } = await createScenario();
-    const driverSocket = await connectSocket(driver);
-    await driverSocket.sendEvent('clock:sync', {});
-    const recordDriverEvent = vi.fn();
-    driverSocket.socket.onAny(recordDriverEvent);
+  it('notifies each active operator', async () => {
+    const { server, operator, raiseAlerts } = await createScenario();
+    const suspendedOperator = await createOperator(server);
+    await suspendAccount(operator, suspendedOperator.id);
 
     await raiseAlerts(1);
-    await driverSocket.sendEvent('clock:sync', {});
 
     expect(server.pushSender.notifications).toMatchObject([
       { userId: operator.id, kind: 'emergency' },
     ]);
+  });
+
+  it('sends the other party no event', async () => {
+    const { driver, raiseAlerts } = await createScenario();
+    const driverSocket = await connectSocket(driver);
+    await flushEvents(driverSocket);
+    const recordDriverEvent = vi.fn();
+    driverSocket.socket.onAny(recordDriverEvent);
+
+    await raiseAlerts(1);
+    await flushEvents(driverSocket);
+
     expect(recordDriverEvent).not.toHaveBeenCalled();
   });
 
@@ -94,21 +117,16 @@ describe('an emergency alert', () => {
     expect(response.body.error.fields).toHaveProperty('clientId');
   });
 
-  it('keeps the time of the tap and gets a full link when it arrives after the ride', async () => {
-    const { server, passenger, ride, operator } = await createScenario();
-    const occurredAtMs = server.clock.getNowMs() + MINUTE_MS;
-    await server.advanceTime(3 * HOUR_MS);
-    await callApi(operator, apiRoutes.endRide, {
-      params: { rideId: ride.id },
-      body: { action: 'finish', reason: 'Sem sinal' },
-    });
+  it('keeps the time of the tap when it arrives after the ride', async () => {
+    const { receipt, occurredAtMs } = await deliverLateAlert();
 
-    const response = await raiseEmergency(server, passenger, ride.id, { occurredAtMs });
+    expect(receipt.createdAtMs).toBe(occurredAtMs);
+  });
 
-    expect(response.body).toMatchObject({
-      createdAtMs: occurredAtMs,
-      linkExpiresAtMs: server.clock.getNowMs() + 2 * HOUR_MS,
-    });
+  it('gets a link that lasts 2 hours from a late delivery', async () => {
+    const { receipt, deliveredAtMs } = await deliverLateAlert();
+
+    expect(receipt.linkExpiresAtMs).toBe(deliveredAtMs + 2 * HOUR_MS);
   });
 
   it('gets the time of receipt when its own is in the future', async () => {
@@ -203,12 +221,19 @@ describe('the emergency SMS', () => {
     expect(listSmsTexts(server, CONTACT_PHONE)).toEqual([expect.not.stringContaining('https://')]);
   });
 
-  it('reaches contacts three times an hour, and operators past that limit', async () => {
-    const { server, operator, raiseAlerts } = await createScenario();
+  it('reaches contacts three times an hour', async () => {
+    const { server, raiseAlerts } = await createScenario();
 
     await raiseAlerts(12);
 
     expect(listSmsTexts(server, CONTACT_PHONE)).toHaveLength(3);
+  });
+
+  it('reaches operators past the limit for contacts', async () => {
+    const { server, operator, raiseAlerts } = await createScenario();
+
+    await raiseAlerts(12);
+
     expect(listSmsTexts(server, operator.phone)).toHaveLength(12);
   });
 
@@ -223,12 +248,19 @@ describe('the emergency SMS', () => {
     expect(listSmsTexts(server, CONTACT_PHONE)).toHaveLength(8);
   });
 
-  it('pauses for operators at 20 unhandled alerts of one ride, while notifications go on', async () => {
+  it('pauses for operators at 20 unhandled alerts of one ride', async () => {
     const { server, operator, raiseAlerts } = await createScenario();
 
     await raiseAlerts(22);
 
     expect(listSmsTexts(server, operator.phone)).toHaveLength(20);
+  });
+
+  it('does not apply its limit to the notifications', async () => {
+    const { server, raiseAlerts } = await createScenario();
+
+    await raiseAlerts(22);
+
     expect(server.pushSender.notifications).toHaveLength(22);
   });
 

@@ -4,13 +4,12 @@ import { addContact } from '../../../test/accountFlows';
 import { callApi } from '../../../test/apiClient';
 import { startTestServer } from '../../../test/testServer';
 import { createDriver, createPassenger } from '../../../test/userFactories';
-import { getOnlyRow } from '../../database/pool';
 import { listTrustedContacts } from '../../database/repositories/trustedContacts';
 
 async function createPassengerWithContact() {
   const server = await startTestServer();
   const passenger = await createPassenger(server);
-  const contact = getOnlyRow({ rows: (await addContact(passenger)).body });
+  const contact = (await addContact(passenger)).body[0]!;
   return { server, passenger, contact, params: { contactId: contact.id } };
 }
 

@@ -6,7 +6,7 @@ import { createRide, type TestRide } from '../../../test/rideFactories';
 import { createNextSample, createSample, uploadSamples } from '../../../test/streamFactories';
 import { getTestPosition } from '../../../test/testCity';
 import { startTestServer, type TestServer } from '../../../test/testServer';
-import { createDriver, createPassenger } from '../../../test/userFactories';
+import { createDriver, createPassenger, setUserPosition } from '../../../test/userFactories';
 import { insertEmergency } from '../../database/repositories/emergencies';
 import { createShareToken } from './shareLinks';
 
@@ -199,6 +199,18 @@ describe('an emergency link', () => {
       positionSource: 'passenger',
       tracking: { lng: expect.closeTo(position.lng, 4) },
     });
+  });
+
+  it("does not show the phone's position from before the ride", async () => {
+    const server = await startTestServer();
+    const passenger = await createPassenger(server);
+    await setUserPosition(server, passenger.id, getTestPosition(900, 900));
+    server.clock.advanceTime(1);
+    const testRide = await createRide(server, 'completed', { passenger });
+
+    const token = await createEmergencyLink(server, testRide, 'passenger');
+
+    expect((await readLink(server, token)).body).toMatchObject({ state: 'live', tracking: null });
   });
 
   it("shows the driver's stream without a position from the passenger's phone", async () => {

@@ -44,4 +44,12 @@ describe('GET /nearby-vehicles', () => {
 
     expect(await fetchNearbyVehicles(server)).toEqual([]);
   });
+
+  it('omits a vehicle of an inactive category', async () => {
+    const server = await startTestServer();
+    await createDriver(server, { category: 'moto' });
+    await server.context.pool.query("UPDATE fare_rules SET active = false WHERE category = 'moto'");
+
+    expect(await fetchNearbyVehicles(server)).toEqual([]);
+  });
 });

@@ -23,7 +23,8 @@ import { listNearbyDrivers, rankByDrivingTime } from './dispatch/nearbyDrivers';
 import { MINUTE_MS } from './durations';
 
 const QUOTE_LIFETIME_MS = 5 * MINUTE_MS;
-const RANKED_DRIVER_COUNT_PER_CATEGORY = 3;
+// Routing these drivers is the slowest part of a quote.
+const RANKED_DRIVER_COUNT_PER_CATEGORY = 2;
 
 function throwRoutingRefusal(error: unknown): never {
   if (!(error instanceof RoutingError)) throw error;

@@ -48,26 +48,38 @@ describe('a network that silently drops all traffic', () => {
 });
 
 describe('an alert', () => {
-  it('survives a restart, an expired token and the end of the ride, with its time', async () => {
+  it('keeps its time and position until it is delivered an hour after the ride', async () => {
     const server = await startTestServer();
     const { driverPhone, passengerPhone } = await createRideOnPhones(server, 'in_progress');
-    const raisedAtMs = await driverPhone.runLocationTask(50);
-    const position = getTestPosition(50, 0);
+    const raisedAtMs = await passengerPhone.runLocationTask(50);
     passengerPhone.proxy.cut();
-    await passengerPhone.client.raiseEmergency(position);
+    await passengerPhone.client.raiseEmergency();
     await driverPhone.driveEast(50, 200);
     await driverPhone.client.sendRideCommand({ type: 'finish' });
     await driverPhone.waitForEmptyOutbox();
     server.clock.advanceTime(60 * 60_000);
     await passengerPhone.launchApp();
-    const statusWhileOffline = selectEmergencyStatus(passengerPhone.getState());
 
     passengerPhone.proxy.restore();
     await passengerPhone.waitForEmptyOutbox();
 
     const operator = await createOperator(server);
     const { body } = await callApi(operator, apiRoutes.listAlerts, { query: { state: 'open' } });
+    const { lat, lng } = getTestPosition(50, 0);
+    const position = { lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5) };
     expect(body.items).toMatchObject([{ kind: 'emergency', createdAtMs: raisedAtMs, position }]);
+  });
+
+  it('has the status queued across a restart, until it is delivered', async () => {
+    const { passengerPhone } = await createRideOnPhones(await startTestServer(), 'in_progress');
+    passengerPhone.proxy.cut();
+    await passengerPhone.client.raiseEmergency();
+    await passengerPhone.launchApp();
+    const statusWhileOffline = selectEmergencyStatus(passengerPhone.getState());
+
+    passengerPhone.proxy.restore();
+    await passengerPhone.waitForEmptyOutbox();
+
     expect(statusWhileOffline).toBe('queued');
     expect(selectEmergencyStatus(passengerPhone.getState())).toBe('delivered');
   });

@@ -1,7 +1,6 @@
 import { SAMPLE_INTERVAL_MS, apiRoutes } from '@pertinho/shared';
 import { describe, expect, it, vi } from 'vitest';
-import { createLogger } from '../../apps/api/src/config/logger';
-import { startLoopbackProxy } from '../../apps/api/test/loopbackProxy';
+import { startServerBehindDatabaseProxy } from '../../apps/api/test/databaseProxy';
 import { fetchRide, sendCommand, startSearch } from '../../apps/api/test/rideActions';
 import { findPositionTime, listTraceTimes } from '../../apps/api/test/streamFactories';
 import { startTestServer } from '../../apps/api/test/testServer';
@@ -30,15 +29,6 @@ async function restartAppWithBacklog() {
   await driverPhone.launchApp();
   await driverPhone.waitForConnection();
   return { server, ride, passenger, driverPhone, sampleTimes };
-}
-
-async function startServerWithDatabaseProxy() {
-  const databaseUrl = new URL((await startTestServer()).context.config.DATABASE_URL);
-  const databaseProxy = await startLoopbackProxy(Number(databaseUrl.port || 5432));
-  databaseUrl.host = `127.0.0.1:${databaseProxy.port}`;
-  const environment = { DATABASE_URL: databaseUrl.href };
-  const server = await startTestServer({ environment, logger: createLogger('silent') });
-  return { server, databaseProxy };
 }
 
 describe('an app that is killed with a backlog', () => {
@@ -153,7 +143,7 @@ describe('an outage', () => {
   });
 
   it('fault case 30: samples taken while PostgreSQL is down for 30 s are stored after it', async () => {
-    const { server, databaseProxy } = await startServerWithDatabaseProxy();
+    const { server, proxy: databaseProxy } = await startServerBehindDatabaseProxy();
     const { ride, driverPhone, passengerPhone } = await createRideOnPhones(server, 'accepted');
     databaseProxy.cut();
     const sampleTimes = await driverPhone.driveEast(-600, -300);

@@ -141,24 +141,22 @@ describe('a passenger', () => {
 });
 
 describe('a relaunch with no network', () => {
-  it.each([
-    ['accepted', 'pickup'],
-    ['driver_arrived', 'pickup'],
-    ['in_progress', 'destination'],
-  ] as const)('fault case 28: opens on a ride in status %s', async (status, leg) => {
-    const { driverPhone, passengerPhone } = await createRideOnPhones(
-      await startTestServer(),
-      status,
-    );
-
-    for (const phone of [driverPhone, passengerPhone]) {
+  describe.each(['driverPhone', 'passengerPhone'] as const)('on %s', (phoneName) => {
+    it.each([
+      ['accepted', 'pickup'],
+      ['driver_arrived', 'pickup'],
+      ['in_progress', 'destination'],
+    ] as const)('fault case 28: opens on a ride in status %s', async (status, leg) => {
+      const phones = await createRideOnPhones(await startTestServer(), status);
+      const phone = phones[phoneName];
       phone.proxy.cut();
+
       await phone.launchApp();
 
       expect(phone.getRide()?.status).toBe(status);
       expect(selectRoute(phone.getState())?.leg).toBe(leg);
       expect(selectTracking(phone.getState())).not.toBeNull();
-    }
+    });
   });
 
   it('fault case 28: opens on a search', async () => {

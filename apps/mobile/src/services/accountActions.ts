@@ -33,7 +33,7 @@ export function createAccountActions(
       }
       assertOutboxEmpty();
       await api.callRoute(apiRoutes.signOut).catch((error) => {
-        // With no network the phone still forgets the tokens, which exist nowhere else.
+        // With no network the phone still deletes the tokens, which exist nowhere else.
         if (hasErrorCode(error, 'RIDE_ACTIVE')) throw error;
       });
       await session.end();

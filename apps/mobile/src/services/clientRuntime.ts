@@ -139,7 +139,7 @@ export class ClientRuntime {
     const { store } = this.context;
     if (cause === 'heartbeatTimeout') store.setState({ isSynced: false, isServerReachable: false });
     else if (cause === 'disconnected') store.setState({ isSynced: false });
-    // On a network that blocks WebSockets, this polls the ride at the pace of the backoff.
+    // On a network that blocks WebSockets, this reloads the ride after each failed connection.
     else void this.stateSync.runNow();
   }
 

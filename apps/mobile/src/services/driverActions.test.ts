@@ -94,7 +94,7 @@ describe('an offer', () => {
     expect(getState().offer).toBeNull();
   });
 
-  it('closes at its deadline with no word from the server', async () => {
+  it('closes at its deadline with no event from the server', async () => {
     const { api, services, getState } = await startDriverClient({ online: true });
 
     api.emitEvent('offer:new', createOffer({ expiresAtMs: Date.now() + 100 }));

@@ -53,6 +53,18 @@ it("sends the task's latest position", async () => {
   expect(api.getCalls('raiseEmergency')[0]?.body.position).toEqual({ lat: -17, lng: -50 });
 });
 
+it('sends no earlier message while the alert is unacknowledged', async () => {
+  const { api, client } = await startPassenger('in_progress');
+  const serverFailure = { code: 'INTERNAL_ERROR', message: 'Try again' } as const;
+  api.setError('sendMessage', serverFailure);
+  api.setError('raiseEmergency', serverFailure);
+
+  await Promise.all([client.sendMessage('Este não é o caminho'), client.raiseEmergency()]);
+  await client.reconnect();
+
+  expect(api.getCalls('sendMessage')).toEqual([]);
+});
+
 it('uploads no position once the link has expired', async () => {
   const { api, client, services, waitForDelivery } = await startPassenger('completed');
   await client.raiseEmergency();

@@ -1,4 +1,4 @@
-import { apiRoutes, type Position } from '@pertinho/shared';
+import { apiRoutes } from '@pertinho/shared';
 import type { ClientContext } from './clientContext';
 import type { ClientRuntime } from './clientRuntime';
 import { createCommandBase } from './rideActions';
@@ -21,20 +21,19 @@ export function createEmergencyActions(
 ): EmergencyActions {
   const { store, api } = context;
 
-  async function queueAlert(position: Position | null): Promise<void> {
-    const body = { ...createCommandBase(context), position };
-    const isAlreadyQueued = store
-      .getState()
-      .outbox.some(
-        (entry) => entry.event === 'emergency:alert' && entry.body.rideId === body.rideId,
-      );
+  async function queueAlert(): Promise<void> {
+    const { lastSample, outbox } = store.getState();
+    const body = { ...createCommandBase(context), position: lastSample };
+    const isAlreadyQueued = outbox.some(
+      (entry) => entry.event === 'emergency:alert' && entry.body.rideId === body.rideId,
+    );
     if (isAlreadyQueued) void outboxSender.flushOutbox();
     else await outboxSender.enqueueEntry({ event: 'emergency:alert', body });
   }
 
   return {
-    async raiseEmergency(position) {
-      const pendingAlert = queueAlert(position ?? store.getState().lastSample);
+    async raiseEmergency() {
+      const pendingAlert = queueAlert();
       // The task cannot start once the dialer is in front.
       const preparation = Promise.all([pendingAlert, locationTask.reconcile()]);
       await waitWithTimeout(preparation, PREPARATION_TIMEOUT_MS);

@@ -91,7 +91,7 @@ export function createNotifier({ services, store, clock }: ClientContext) {
 
   return {
     handleStateChange(state: AppState, previous: AppState): void {
-      // A state that was just restored or loaded at sign-in is not news.
+      // A state that was just restored or loaded at sign-in has no change to report.
       if (!previous.user) return;
       if (!state.user) return KINDS.forEach(dismissNotification);
       notifyOffer(state, previous);

@@ -26,6 +26,21 @@ it('sends one command for a double tap', async () => {
   expect(api.getCalls('sendRideCommand')).toHaveLength(1);
 });
 
+it('records the final fare as collected once the server has sent it', async () => {
+  const snapshot = createRideSnapshot({
+    status: 'completed',
+    estimatedFareCents: 910,
+    finalFareCents: 1000,
+  });
+  const { api, client } = await startDriverClient({ online: true }, { snapshot });
+  api.setResponse('sendRideCommand', snapshot);
+
+  await client.sendRideCommand({ type: 'confirmPayment' });
+  await client.reconnect();
+
+  expect(api.getCalls('sendRideCommand')).toMatchObject([{ body: { collectedFareCents: 1000 } }]);
+});
+
 it.each([{ type: 'finish' }, { type: 'cancel', reason: 'unsafe' }] as const)(
   'holds $type back while an earlier sample is unacknowledged',
   async (action) => {

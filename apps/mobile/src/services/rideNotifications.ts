@@ -1,5 +1,6 @@
 import type { Ride, Role } from '@pertinho/shared';
 import type { HapticPattern } from '../device/types';
+import { formatPartyName } from '../formatting/names';
 import { i18n } from '../translations';
 
 export interface NotificationContent {
@@ -13,7 +14,7 @@ export function describeDriverProgress(
   stage: 'accepted' | 'approaching' | 'arrived',
 ): NotificationContent {
   return {
-    title: i18n.t(`notifications.${stage}.title`, { name: driver?.name?.split(' ')[0] }),
+    title: i18n.t(`notifications.${stage}.title`, { name: formatPartyName(driver?.name ?? null) }),
     body: vehicle ? i18n.t('notifications.vehicle', vehicle) : '',
     haptic: 'success',
   };

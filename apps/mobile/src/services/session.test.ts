@@ -11,7 +11,7 @@ import {
 const SERVER_FAILURE = { code: 'INTERNAL_ERROR', message: 'Try again' } as const;
 
 describe('secure storage that is locked', () => {
-  it('fault case 7: costs neither the sign-in nor the outbox', async () => {
+  it('fault case 7: keeps the session and the outbox', async () => {
     const { api, client, services, launchClient } = await startClient({
       snapshot: createRideSnapshot(),
     });
@@ -82,12 +82,22 @@ describe('signOut', () => {
     await expect(client.signOut()).rejects.toMatchObject({ code: 'OUTBOX_NOT_EMPTY' });
   });
 
-  it('forgets the tokens although the server fails', async () => {
+  it('deletes the tokens although the server fails', async () => {
     const { api, client, services } = await startClient();
     api.setError('signOut', SERVER_FAILURE);
 
     await client.signOut();
 
     expect(services.secureStorage.items.size).toBe(0);
+  });
+});
+
+describe('deleteAccount', () => {
+  it('is refused while the outbox has entries', async () => {
+    const { api, client } = await startClient({ snapshot: createRideSnapshot() });
+    api.setError('raiseEmergency', SERVER_FAILURE);
+    await client.raiseEmergency();
+
+    await expect(client.deleteAccount()).rejects.toMatchObject({ code: 'OUTBOX_NOT_EMPTY' });
   });
 });

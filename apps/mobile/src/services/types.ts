@@ -2,7 +2,6 @@ import type {
   PartyCancelReason,
   Photo,
   PhotoKind,
-  Position,
   RouteContract,
   RouteInput,
   RouteResponse,
@@ -82,10 +81,10 @@ export interface DriverActions {
 
 export interface EmergencyActions {
   /**
-   * Queues an alert and starts the location task. It resolves within 1 s, after which the dialer
-   * can open. `position` defaults to the task's latest sample.
+   * Queues an alert with the latest sample, and starts the location task. It resolves within 1 s,
+   * after which the dialer can open.
    */
-  raiseEmergency(position?: Position | null): Promise<void>;
+  raiseEmergency(): Promise<void>;
   stopEmergencyLink(): Promise<void>;
 }
 

@@ -35,3 +35,13 @@ it.each([
 
   expect(selectRide(createAppState({ snapshot, isRideDismissed }))?.status).toBe(expectedStatus);
 });
+
+it("does not apply a previous ride's queued command", () => {
+  const body = { type: 'cancel', clientId: 'cancel', rideId: 'previous', occurredAtMs: 0 } as const;
+  const state = createAppState({
+    snapshot: createRideSnapshot(),
+    outbox: [{ event: 'ride:command', body }],
+  });
+
+  expect(selectRide(state)?.status).toBe('accepted');
+});

@@ -1,12 +1,23 @@
 import {
   getCurrentLeg,
+  type Leg,
   type Message,
   type Offer,
   type RideSnapshot,
+  type TrackingRoute,
   type TrackingUpdate,
 } from '@pertinho/shared';
 import { INITIAL_RIDE_STATE, type AppState } from './appStore';
 import { getUpdateForLeg, isRideOpen } from './rideSelectors';
+
+function getRouteForLeg({ route }: RideSnapshot, leg: Leg): TrackingRoute | null {
+  return route?.leg === leg ? route : null;
+}
+
+function getNewerRoute(current: TrackingRoute | null, incoming: TrackingRoute | null) {
+  if (!current || !incoming) return incoming ?? current;
+  return incoming.id > current.id ? incoming : current;
+}
 
 /** The server repeats a sample's update after a new route, so the route id breaks a tie. */
 function getNewerUpdate(current: TrackingUpdate | null, incoming: TrackingUpdate | null) {
@@ -21,9 +32,7 @@ export function mergeSnapshots(current: RideSnapshot, incoming: RideSnapshot): R
   const leg = getCurrentLeg(ride.status);
   if (!leg) return { ride, route: null, tracking: null };
 
-  const [route = null] = [current.route, incoming.route]
-    .flatMap((candidate) => (candidate?.leg === leg ? [candidate] : []))
-    .sort((first, second) => second.id - first.id);
+  const route = getNewerRoute(getRouteForLeg(current, leg), getRouteForLeg(incoming, leg));
   const tracking = getNewerUpdate(getUpdateForLeg(current, leg), getUpdateForLeg(incoming, leg));
   return { ride, route, tracking };
 }

@@ -6,7 +6,7 @@ import {
 } from '@pertinho/shared';
 import { fetchFromApi } from '../apiRequest';
 
-// Three missed polls, which is well before the location timeout would blame the driver.
+// Three missed polls, which is well before the location timeout would report a lost driver.
 const CONNECTION_TIMEOUT_MS = 3 * SHARED_RIDE_POLL_INTERVAL_MS;
 
 /** Holds the latest state of a shared ride, and the server's clock. */

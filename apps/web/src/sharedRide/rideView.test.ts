@@ -33,7 +33,7 @@ describe('the sheet', () => {
     });
   });
 
-  it("does not blame the driver for the viewer's connection", () => {
+  it("reports the viewer's own outage, not a lost driver", () => {
     const view = createView({}, { ageMs: 45_000, isClientConnected: false });
 
     expect(view.connectionLabel).toBe('You are offline');

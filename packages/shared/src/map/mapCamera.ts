@@ -96,7 +96,7 @@ function getMaxScale(extents: Extent[], length: number): number {
   let maxScale = Infinity;
   for (const first of extents) {
     for (const last of extents.filter(({ coordinate }) => coordinate > first.coordinate)) {
-      // Under a tall sheet the margins give way, so that the positions keep a readable scale.
+      // Under a tall sheet the margins shrink, so that the positions keep a readable scale.
       const freeLength = Math.max(length - first.before - last.after, POSITION_MARGIN);
       maxScale = Math.min(maxScale, freeLength / (last.coordinate - first.coordinate));
     }

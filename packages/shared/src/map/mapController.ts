@@ -41,8 +41,9 @@ export class MapController {
     const { vehicle } = scene;
     this.scene = scene;
     this.animation = vehicle ? (this.animation ?? new VehicleAnimation(vehicle)) : null;
-    if (vehicle)
+    if (vehicle) {
       this.animation?.setVehicle(vehicle, this.options.getNowMs(), !this.isMotionReduced);
+    }
     // While frames run, they check the camera at their own interval.
     if (this.frameId === null) this.cameraCheckedAtMs = -Infinity;
     this.drawScene();

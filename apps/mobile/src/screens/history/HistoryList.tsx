@@ -7,7 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { formatDay } from '../../formatting/dates';
 import { useApiList } from '../../hooks/apiHooks';
 import { useAppClient } from '../../hooks/AppClientContext';
-import { useUser } from '../../hooks/UserContext';
+import { usePartyRole, useUser } from '../../hooks/UserContext';
 import { useOpenSection } from '../../navigation/useOpenSection';
 import { HistoryCard } from './HistoryCard';
 import { RatingSheet } from './RatingSheet';
@@ -15,7 +15,7 @@ import { RatingSheet } from './RatingSheet';
 function EmptyHistory() {
   const { t } = useTranslation();
   const openSection = useOpenSection();
-  const role = useUser().role === 'driver' ? 'driver' : 'passenger';
+  const role = usePartyRole();
 
   return (
     <EmptyState

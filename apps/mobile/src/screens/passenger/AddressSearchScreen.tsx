@@ -12,13 +12,9 @@ import { useOwnPosition } from '../../map/useOwnPosition';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../themes';
 import { AddressResults } from './AddressResults';
-import {
-  getAutomaticPickup,
-  isAddress,
-  useContinueBooking,
-  type BookingDraft,
-} from './bookingDraft';
+import { getAutomaticPickup, isAddress, type BookingDraft } from './bookingDraft';
 import { RecentDestinations } from './RecentDestinations';
+import { useContinueBooking } from './useContinueBooking';
 
 export function AddressSearchScreen({
   navigation,

@@ -21,9 +21,10 @@ import { selectHasPendingCommands } from '../../store/rideSelectors';
 import { selectIsDisconnected } from '../../store/statusSelectors';
 import { colors, radii, sizes } from '../../themes';
 import { EmergencyNotice } from '../ride/EmergencyNotice';
-import { getAutomaticPickup, useContinueBooking } from './bookingDraft';
+import { getAutomaticPickup } from './bookingDraft';
 import { LocationNotice } from './LocationNotice';
 import { RecentDestinations } from './RecentDestinations';
+import { useContinueBooking } from './useContinueBooking';
 import { useNearbyVehicles } from './useNearbyVehicles';
 
 const GREETING_REFRESH_INTERVAL_MS = 60_000;

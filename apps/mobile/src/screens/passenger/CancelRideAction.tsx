@@ -16,8 +16,9 @@ export function CancelRideAction({ ride }: { ride: Ride }) {
   const hasStarted = ride.status === 'in_progress';
 
   function renderPrompt() {
-    if (ride.status === 'driver_arrived')
+    if (ride.status === 'driver_arrived') {
       return <CancelRideSheet ride={ride} onClose={closePrompt} />;
+    }
     return (
       <ConfirmDialog
         title={t(hasStarted ? 'passenger.live.endTitle' : 'ride.cancel.title')}

@@ -44,7 +44,7 @@ describe('the status banner', () => {
     expect(screen.getByLabelText('No arrival estimate')).toBeOnTheScreen();
   });
 
-  it("does not blame the driver for the passenger's own outage", async () => {
+  it("reports no lost driver during the passenger's own outage", async () => {
     const { services } = await renderRide({ update: { ts: Date.now() - 30_000 } });
 
     services.network.setOnline(false);

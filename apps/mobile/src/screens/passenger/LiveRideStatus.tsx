@@ -41,8 +41,9 @@ export function LiveRideStatus({
 
   function getDetail(): string {
     if (isLost && !tracking) return t('passenger.live.noPosition');
-    if (isLost && tracking)
+    if (isLost && tracking) {
       return t('passenger.live.lastPosition', { age: formatAge(nowMs - tracking.ts) });
+    }
     if (hasArrived) return t('passenger.live.checkPlate');
     if (arrivalAtMs === null || remainingM === null) return t('passenger.live.locating');
 

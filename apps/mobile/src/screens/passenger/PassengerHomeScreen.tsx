@@ -10,8 +10,9 @@ import { UnservedRide } from './UnservedRide';
 /** Shows the home map, or the stage that the current ride has reached. */
 export function PassengerHomeScreen() {
   const ride = useAppState(selectRide);
-  if (!ride?.pickup || !ride.destination || ride.cancelledBy === 'passenger')
+  if (!ride?.pickup || !ride.destination || ride.cancelledBy === 'passenger') {
     return <BookingHome />;
+  }
 
   const endpoints = { pickup: ride.pickup, destination: ride.destination };
   const leg = getCurrentLeg(ride.status);

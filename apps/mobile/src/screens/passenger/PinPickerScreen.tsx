@@ -13,7 +13,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { PinPickerMap } from '../../map/PinPickerMap';
 import { useOwnPosition } from '../../map/useOwnPosition';
 import type { ScreenProps } from '../../navigation/types';
-import { useContinueBooking } from './bookingDraft';
+import { useContinueBooking } from './useContinueBooking';
 
 export function PinPickerScreen({ route }: ScreenProps<'PinPicker'>) {
   const { draft, field, initialPosition } = route.params;

@@ -13,8 +13,8 @@ import { useMapInsets } from '../../hooks/useMapInsets';
 import { RouteMap } from '../../map/RouteMap';
 import { EmergencyButton } from '../ride/EmergencyButton';
 import { RideEndedNotice } from '../ride/RideEndedNotice';
-import { useContinueBooking } from './bookingDraft';
 import { RequestSummary, type RequestedRideProps } from './RequestSummary';
+import { useContinueBooking } from './useContinueBooking';
 import { useQuote } from './useQuote';
 
 /** A ride that found no driver, or that someone else cancelled. It is quoted again at once. */

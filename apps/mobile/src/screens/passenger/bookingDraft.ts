@@ -1,5 +1,4 @@
 import type { Address, Leg, LocationSample, Position } from '@pertinho/shared';
-import { useNavigation } from '@react-navigation/native';
 
 // Beyond this the driver could be sent to another block, so the passenger types the pickup.
 const MAX_PICKUP_ACCURACY_M = 100;
@@ -23,13 +22,4 @@ export function isAddress(pickup: Address | Position): pickup is Address {
 export function getAutomaticPickup(sample: LocationSample | null): Position | undefined {
   if (!sample || (sample.accuracyM ?? 0) > MAX_PICKUP_ACCURACY_M) return undefined;
   return { lat: sample.lat, lng: sample.lng };
-}
-
-/** Returns a function that opens the quote of a complete draft, and the search for any other. */
-export function useContinueBooking() {
-  const navigation = useNavigation();
-  return ({ pickup, destination }: BookingDraft) => {
-    if (pickup && destination) navigation.navigate('Quote', { pickup, destination });
-    else navigation.navigate('AddressSearch', { pickup, destination }, { pop: true });
-  };
 }

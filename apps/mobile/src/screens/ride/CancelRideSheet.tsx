@@ -4,13 +4,13 @@ import { ReasonSheet } from '../../components/ReasonSheet';
 import { formatCountdown } from '../../formatting/quantities';
 import { useAppClient } from '../../hooks/AppClientContext';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useUser } from '../../hooks/UserContext';
+import { usePartyRole } from '../../hooks/UserContext';
 
 export function CancelRideSheet({ ride, onClose }: { ride: Ride; onClose: () => void }) {
   const { t } = useTranslation();
   const { sendRideCommand } = useAppClient();
   const nowMs = useNowMs();
-  const role = useUser().role === 'driver' ? 'driver' : 'passenger';
+  const role = usePartyRole();
 
   const isWaitingAtPickup = role === 'driver' && ride.status === 'driver_arrived';
   const noShowWaitS = ((ride.arrivedAtMs ?? nowMs) + NO_SHOW_DELAY_MS - nowMs) / 1000;

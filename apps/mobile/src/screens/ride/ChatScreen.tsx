@@ -9,7 +9,7 @@ import { useApiQuery } from '../../hooks/apiHooks';
 import { useChat } from '../../hooks/rideHooks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
-import { useUser } from '../../hooks/UserContext';
+import { usePartyRole, useUser } from '../../hooks/UserContext';
 import type { ScreenProps } from '../../navigation/types';
 import { listChatMessages } from '../../store/chatSelectors';
 import { selectRide } from '../../store/rideSelectors';
@@ -24,7 +24,7 @@ function ReadOnlyNotice() {
 
 function CurrentChat() {
   const { t } = useTranslation();
-  const role = useUser().role === 'driver' ? 'driver' : 'passenger';
+  const role = usePartyRole();
   const ride = useAppState(selectRide);
   const messages = useChat();
   const otherParty = ride && getOtherParty(ride, role);

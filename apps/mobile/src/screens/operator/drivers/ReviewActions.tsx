@@ -34,9 +34,11 @@ export function ReviewActions({ user, profile }: { user: User; profile: DriverPr
 
   async function submitDecision({ action, version }: Decision, reason = '') {
     try {
-      if (action === 'approve')
+      if (action === 'approve') {
         await callRoute(apiRoutes.approveDriver, { params, body: { version } });
-      else await callRoute(apiRoutes.rejectDriver, { params, body: { version, reason } });
+      } else {
+        await callRoute(apiRoutes.rejectDriver, { params, body: { version, reason } });
+      }
       showToast(t(`operator.drivers.${action}.done`));
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {

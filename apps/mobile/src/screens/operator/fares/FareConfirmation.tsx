@@ -8,11 +8,11 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { spacing } from '../../../themes';
 import {
-  calculateSampleFareCents,
-  formatSampleTrip,
+  calculateExampleFareCents,
+  formatExampleRide,
   isFareUnusual,
-  SAMPLE_TRIPS,
-} from './sampleFares';
+  EXAMPLE_RIDES,
+} from './exampleFares';
 
 interface FareConfirmationProps {
   cityName: string;
@@ -46,14 +46,14 @@ export function FareConfirmation({
       {!rule.active && (
         <Notice tone="neutral" icon="eye-off-outline" message={t('operator.fares.inactiveHint')} />
       )}
-      <Card style={styles.samples}>
-        {SAMPLE_TRIPS.map((trip) => {
-          const fareCents = calculateSampleFareCents(rule, trip);
-          const previousFareCents = calculateSampleFareCents(previousRule ?? rule, trip);
+      <Card style={styles.examples}>
+        {EXAMPLE_RIDES.map((ride) => {
+          const fareCents = calculateExampleFareCents(rule, ride);
+          const previousFareCents = calculateExampleFareCents(previousRule ?? rule, ride);
           return (
-            <Row key={trip.distanceM} accessible>
-              <AppText variant="label" style={styles.trip}>
-                {formatSampleTrip(trip)}
+            <Row key={ride.distanceM} accessible>
+              <AppText variant="label" style={styles.ride}>
+                {formatExampleRide(ride)}
               </AppText>
               <View style={styles.fares}>
                 <AppText variant="figure" color={isUnusual ? 'error' : 'onPrimaryContainer'}>
@@ -74,7 +74,7 @@ export function FareConfirmation({
 }
 
 const styles = StyleSheet.create({
-  samples: { gap: spacing.small },
-  trip: { flex: 1 },
+  examples: { gap: spacing.small },
+  ride: { flex: 1 },
   fares: { alignItems: 'flex-end' },
 });

@@ -28,24 +28,24 @@ import { OperatorTopBar } from '../OperatorTopBar';
 import { FareConfirmation } from './FareConfirmation';
 import { fareFormSchema, getFareFormValues, RATE_NAMES, rateTextsSchema } from './fareForm';
 import {
-  calculateSampleFareCents,
-  formatSampleTrip,
+  calculateExampleFareCents,
+  formatExampleRide,
   isFareUnusual,
-  TYPICAL_TRIP,
-} from './sampleFares';
+  TYPICAL_RIDE,
+} from './exampleFares';
 
 // Scaled with the text, so that large text gets one column and no digit is cut off.
 const MIN_RATE_FIELD_WIDTH = 140;
 
 /** `rates` is undefined while an amount is missing or invalid. */
-function SampleFare({ rates, previousRates }: { rates?: FareRates; previousRates?: FareRates }) {
+function ExampleFare({ rates, previousRates }: { rates?: FareRates; previousRates?: FareRates }) {
   const { t } = useTranslation();
   const isUnusual = rates && isFareUnusual(rates, previousRates);
 
   return (
-    <View accessible style={styles.sample}>
+    <View accessible style={styles.example}>
       <AppText variant="caption" color="onSurfaceVariant">
-        {t('operator.fares.sample')}: {formatSampleTrip(TYPICAL_TRIP)}
+        {t('operator.fares.sample')}: {formatExampleRide(TYPICAL_RIDE)}
       </AppText>
       <AppText
         variant="figureLarge"
@@ -53,7 +53,7 @@ function SampleFare({ rates, previousRates }: { rates?: FareRates; previousRates
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {rates ? formatCents(calculateSampleFareCents(rates, TYPICAL_TRIP)) : 'R$ –'}
+        {rates ? formatCents(calculateExampleFareCents(rates, TYPICAL_RIDE)) : 'R$ –'}
       </AppText>
     </View>
   );
@@ -88,7 +88,10 @@ export function FareRuleScreen({ navigation, route }: ScreenProps<'FareRule'>) {
       }
       footer={
         <Row>
-          <SampleFare rates={rateTextsSchema.safeParse(values).data} previousRates={previousRule} />
+          <ExampleFare
+            rates={rateTextsSchema.safeParse(values).data}
+            previousRates={previousRule}
+          />
           <Button label={t('common.save')} style={styles.saveButton} onPress={submitForm} />
         </Row>
       }
@@ -156,7 +159,7 @@ export function FareRuleScreen({ navigation, route }: ScreenProps<'FareRule'>) {
 }
 
 const styles = StyleSheet.create({
-  sample: { flex: 1 },
+  example: { flex: 1 },
   saveButton: { minWidth: 120 },
   rates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   rate: { flexGrow: 1, flexBasis: '40%' },

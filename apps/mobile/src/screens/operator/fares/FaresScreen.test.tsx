@@ -21,7 +21,7 @@ async function saveFare() {
   await screen.findByText('Fare saved.');
 }
 
-it('updates the sample fare while a price is typed', async () => {
+it('updates the example fare while a price is typed', async () => {
   await renderFareRule();
 
   await fillField('Price per km', '2,50');

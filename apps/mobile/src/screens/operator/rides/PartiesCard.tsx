@@ -27,8 +27,9 @@ function PartyRow({ party, partyRole, status }: PartyRowProps) {
   const { id, name, phone } = party;
   const avatar = <Avatar user={party} />;
   const roleLabel = t(`common.role.${partyRole}`);
-  if (name === null)
+  if (name === null) {
     return <ListRow leading={avatar} title={t('common.deletedUser')} subtitle={roleLabel} />;
+  }
 
   const isRestricted = status === 'suspended' || status === 'deleted';
   return (

@@ -22,8 +22,9 @@ export function RideReviewScreen({ route: { params } }: ScreenProps<'RideReview'
 
   if (query.data) {
     const snapshot = liveSnapshot ? mergeSnapshots(liveSnapshot, query.data) : query.data;
-    if (isRideActive(snapshot.ride.status))
+    if (isRideActive(snapshot.ride.status)) {
       return <WatchedRide snapshot={snapshot} review={query.data} />;
+    }
   }
 
   return (

@@ -1,5 +1,5 @@
 import { createFareRule } from '../../../../test/fixtures';
-import { isFareUnusual } from './sampleFares';
+import { isFareUnusual } from './exampleFares';
 
 it.each([
   { change: { perKmCents: 250 }, expected: false },

@@ -4,7 +4,7 @@ import pg from 'pg';
 export const DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/pertinho_dev';
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DATABASE_URL);
   url.pathname = databaseName;
   return url.href;

@@ -38,6 +38,8 @@ const SELECT_RIDES = `
 function toRide(row: RideRow, audience: RideAudience): Ride {
   const isHidden = (party: PartyRow | null) => audience === 'party' && party?.isDeleted === true;
   const hasPhones = audience === 'operator' || getCurrentLeg(row.status) !== null;
+  // It could provoke the other party, who may still be within reach.
+  const isReasonHidden = audience === 'party' && row.cancelReason === 'unsafe';
 
   function toParty(party: PartyRow): RideParty {
     const { id, name, ratingAvg, photoId, phone } = party;
@@ -48,6 +50,7 @@ function toRide(row: RideRow, audience: RideAudience): Ride {
 
   return {
     ...row,
+    cancelReason: isReasonHidden ? 'other' : row.cancelReason,
     passenger: toParty(row.passenger),
     driver: row.driver && toParty(row.driver),
     vehicle: isHidden(row.driver) ? null : row.vehicle,
@@ -79,10 +82,12 @@ export async function getRide(
 
 /** Returns the ride that has not ended for a passenger, or has not closed for a driver. */
 export async function findOpenRide(database: Database, userId: string): Promise<Ride | undefined> {
-  const [ride] = await selectRides(
-    database,
-    'WHERE (passenger_id = $1 AND ended_at IS NULL) OR (driver_id = $1 AND closed_at IS NULL)',
-    [userId],
-  );
-  return ride;
+  // Every reconnection runs it, and planning it costs more than executing it.
+  const { rows } = await database.query<RideRow>({
+    name: 'findOpenRide',
+    text: `${SELECT_RIDES}
+      WHERE (passenger_id = $1 AND ended_at IS NULL) OR (driver_id = $1 AND closed_at IS NULL)`,
+    values: [userId],
+  });
+  return rows[0] && toRide(rows[0], 'party');
 }

@@ -11,6 +11,8 @@ const WAIT_OPTIONS = { timeout: 20_000 };
 
 /** Cuts the link to PostgreSQL while a worker sends an emergency SMS, and later restores it. */
 async function interruptEmergencySms() {
+  // graphile-worker prints a trace when it loses its connection.
+  vi.spyOn(console, 'trace').mockReturnValue();
   const { server, proxy } = await startServerBehindDatabaseProxy({ startJobRunner });
   await createOperator(server);
   const { passenger, ride } = await createRide(server, 'in_progress');

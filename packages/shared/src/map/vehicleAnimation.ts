@@ -10,6 +10,7 @@ import {
   getRemainingPositions,
   hasLowAccuracy,
   isMarkerAtRest,
+  listLinePositions,
   updateMarker,
   type MarkerPosition,
   type MarkerState,
@@ -41,7 +42,7 @@ function getPositionsBetween(line: RouteLine, startM: number, endM: number): Pos
   const getNextIndex = (offsetM: number) => Math.ceil(findFractionalIndex(line.offsetsM, offsetM));
   return [
     getPositionAtOffset(line, startM),
-    ...line.positions.slice(getNextIndex(startM), getNextIndex(endM)),
+    ...listLinePositions(line, getNextIndex(startM), getNextIndex(endM)),
     getPositionAtOffset(line, endM),
   ];
 }

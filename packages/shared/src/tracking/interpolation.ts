@@ -15,8 +15,8 @@ export function getClampedItem<Item>(items: readonly Item[], index: number): Ite
   return item;
 }
 
-// Sharing `getClampedItem` with arrays of objects would make the engine box every number.
-function getClampedValue(values: readonly number[], index: number): number {
+/** `getClampedItem` for numbers. Sharing it with arrays of objects would make V8 box every number. */
+export function getClampedValue(values: readonly number[], index: number): number {
   return values[clampValue(index, 0, values.length - 1)] ?? NaN;
 }
 

@@ -9,7 +9,12 @@ import {
   type MarkerPosition,
   type MarkerState,
 } from './marker';
-import { createRouteLine, getPositionAtOffset, projectOntoLine } from './routeLine';
+import {
+  createRouteLine,
+  getPositionAtOffset,
+  listLinePositions,
+  projectOntoLine,
+} from './routeLine';
 
 const FRAME_INTERVAL_MS = 100;
 const START = { lat: -17.8, lng: -50.9 };
@@ -18,7 +23,7 @@ const LINE = createRouteLine([START, CORNER, movePosition(CORNER, 870, 0)]);
 const ROUTE: TrackingRoute = {
   id: 1,
   leg: 'pickup',
-  polyline: encodePolyline(LINE.positions),
+  polyline: encodePolyline(listLinePositions(LINE)),
   lengthM: 1000,
 };
 const STATIONARY = { speedMps: 0, forecastM: [] };

@@ -1,13 +1,17 @@
 import type { Position } from '../contracts/common';
 import { getBearingDeg, getDisplacement, getDistanceM, interpolatePosition } from './geometry';
-import { clampValue, findFractionalIndex, getClampedItem } from './interpolation';
+import { clampValue, findFractionalIndex, getClampedItem, getClampedValue } from './interpolation';
 
 // About the length of a car, so that a bearing turns through a corner as the car does.
 const BEARING_CHORD_M = 6;
 
-/** A line with at least one position, and the distance from its start to each position. */
+/**
+ * A line with at least one position, and the distance from its start to each position. Arrays of
+ * numbers spare the garbage collector of a server that holds thousands of lines.
+ */
 export interface RouteLine {
-  positions: readonly Position[];
+  latitudes: readonly number[];
+  longitudes: readonly number[];
   offsetsM: readonly number[];
   lengthM: number;
 }
@@ -24,7 +28,24 @@ export function createRouteLine(positions: readonly Position[]): RouteLine {
     lengthM += getDistanceM(getClampedItem(positions, index - 1), position);
     return lengthM;
   });
-  return { positions, offsetsM, lengthM };
+  const latitudes = positions.map(({ lat }) => lat);
+  const longitudes = positions.map(({ lng }) => lng);
+  return { latitudes, longitudes, offsetsM, lengthM };
+}
+
+function getLinePosition({ latitudes, longitudes }: RouteLine, index: number): Position {
+  return { lat: getClampedValue(latitudes, index), lng: getClampedValue(longitudes, index) };
+}
+
+/** Returns the positions of `line` from `startIndex` up to, and not including, `endIndex`. */
+export function listLinePositions(
+  line: RouteLine,
+  startIndex = 0,
+  endIndex = line.offsetsM.length,
+): Position[] {
+  return Array.from({ length: endIndex - startIndex }, (_position, index) =>
+    getLinePosition(line, startIndex + index),
+  );
 }
 
 /** Returns the position at `offsetM`, or the nearer end if `offsetM` is outside the line. */
@@ -32,8 +53,8 @@ export function getPositionAtOffset(line: RouteLine, offsetM: number): Position 
   const index = findFractionalIndex(line.offsetsM, offsetM);
   const lowerIndex = Math.floor(index);
   return interpolatePosition(
-    getClampedItem(line.positions, lowerIndex),
-    getClampedItem(line.positions, lowerIndex + 1),
+    getLinePosition(line, lowerIndex),
+    getLinePosition(line, lowerIndex + 1),
     index - lowerIndex,
   );
 }
@@ -50,7 +71,7 @@ export function getRemainingPositions(line: RouteLine, offsetM: number): Positio
   const nextIndex = Math.floor(findFractionalIndex(line.offsetsM, offsetM)) + 1;
   return [
     getPositionAtOffset(line, offsetM),
-    ...line.positions.slice(Math.min(nextIndex, line.positions.length - 1)),
+    ...listLinePositions(line, Math.min(nextIndex, line.offsetsM.length - 1)),
   ];
 }
 
@@ -89,12 +110,12 @@ function projectOntoPiece(
   minOffsetM: number,
   maxOffsetM: number,
 ): LineProjection {
-  const start = getClampedItem(line.positions, index);
-  const startOffsetM = getClampedItem(line.offsetsM, index);
-  const lengthM = getClampedItem(line.offsetsM, index + 1) - startOffsetM;
+  const start = getLinePosition(line, index);
+  const startOffsetM = getClampedValue(line.offsetsM, index);
+  const lengthM = getClampedValue(line.offsetsM, index + 1) - startOffsetM;
   if (lengthM === 0) return { offsetM: startOffsetM, distanceM: getDistanceM(start, position) };
 
-  const end = getClampedItem(line.positions, index + 1);
+  const end = getLinePosition(line, index + 1);
   const toEnd = getDisplacement(start, end);
   const toPosition = getDisplacement(start, position);
   const alongM = (toPosition.eastM * toEnd.eastM + toPosition.northM * toEnd.northM) / lengthM;

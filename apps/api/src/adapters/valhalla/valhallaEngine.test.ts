@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { encodePolyline, getBearingAtOffset } from '@pertinho/shared';
+import { encodePolyline, getBearingAtOffset, listLinePositions } from '@pertinho/shared';
 import { describe, expect, inject, it } from 'vitest';
 import { writeCityDirectory } from '../../../test/cityDirectoryWriter';
 import { TEST_CITY, getTestPosition } from '../../../test/testCity';
@@ -85,7 +85,7 @@ describe('findRouteOptions', () => {
   it('returns three different routes across the grid', async () => {
     const paths = await engine.findRouteOptions(cityId, ORIGIN, getTestPosition(1500, 1400));
 
-    expect(new Set(paths.map(({ line }) => encodePolyline(line.positions))).size).toBe(3);
+    expect(new Set(paths.map(({ line }) => encodePolyline(listLinePositions(line)))).size).toBe(3);
   });
 });
 
@@ -103,6 +103,6 @@ describe('matchTrace', () => {
 
     const { line } = await engine.matchTrace(cityId, positions);
 
-    expect(line.positions.at(-1)?.lat).toBeCloseTo(ORIGIN.lat, 5);
+    expect(listLinePositions(line).at(-1)?.lat).toBeCloseTo(ORIGIN.lat, 5);
   });
 });

@@ -2,7 +2,7 @@ import {
   createRouteLine,
   decodePolyline,
   findFractionalIndex,
-  getClampedItem,
+  getClampedValue,
   interpolateAtIndex,
 } from '@pertinho/shared';
 import type { RoadPath } from '../routingEngine';
@@ -57,7 +57,7 @@ export function createEdgeTimedPath({ shape, edges }: TraceResponse): RoadPath {
   const line = createRouteLine(decodePolyline(shape));
   const nodeOffsetsM = [
     0,
-    ...edges.map((edge) => getClampedItem(line.offsetsM, edge.end_shape_index)),
+    ...edges.map((edge) => getClampedValue(line.offsetsM, edge.end_shape_index)),
   ];
   const nodeTimesS = listNodeTimesS(edges);
   const elapsedTimesS = line.offsetsM.map((offsetM) =>
@@ -65,7 +65,7 @@ export function createEdgeTimedPath({ shape, edges }: TraceResponse): RoadPath {
   );
   const signalOffsetsM = edges
     .filter((edge) => edge.traffic_signal || edge.end_node.traffic_signal)
-    .map((edge) => getClampedItem(line.offsetsM, edge.end_shape_index));
+    .map((edge) => getClampedValue(line.offsetsM, edge.end_shape_index));
   return { line, elapsedTimesS, signalOffsetsM };
 }
 

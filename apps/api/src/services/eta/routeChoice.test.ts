@@ -1,4 +1,4 @@
-import { getBearingAtOffset } from '@pertinho/shared';
+import { getBearingAtOffset, listLinePositions } from '@pertinho/shared';
 import { describe, expect, inject, it } from 'vitest';
 import { getTestPosition } from '../../../test/testCity';
 import {
@@ -36,7 +36,9 @@ async function planAfterRides(rides: GridPoint[][], routingEngine = valhallaEngi
 
 describe('choice among the options', () => {
   const findRouteOptions = async () =>
-    [FROM_WEST, FROM_EAST].map((waypoints) => createRoadPath(createGridLine(waypoints).positions));
+    [FROM_WEST, FROM_EAST].map((waypoints) =>
+      createRoadPath(listLinePositions(createGridLine(waypoints))),
+    );
 
   it('takes the fastest in a new city', async () => {
     const route = await planAfterRides([], { ...valhallaEngine, findRouteOptions });

@@ -1,4 +1,10 @@
-import { clampValue, encodePolyline, interpolateAtIndex, type RouteLine } from '@pertinho/shared';
+import {
+  clampValue,
+  encodePolyline,
+  interpolateAtIndex,
+  listLinePositions,
+  type RouteLine,
+} from '@pertinho/shared';
 import { round, sum, sumBy } from 'es-toolkit';
 import type { RouteEnd } from '../../adapters/routingEngine';
 import {
@@ -54,7 +60,7 @@ export function estimateRoute(
     elapsedTimesS.push(round(durationS, 1));
   }
   return {
-    polyline: encodePolyline(line.positions),
+    polyline: encodePolyline(listLinePositions(line)),
     distanceM: Math.round(line.lengthM),
     durationS: Math.round(durationS),
     line,

@@ -3,6 +3,7 @@ import {
   createRouteLine,
   encodePolyline,
   getClampedItem,
+  listLinePositions,
   type LocationSample,
   type Position,
 } from '@pertinho/shared';
@@ -47,7 +48,7 @@ async function matchSection(
   const rawPath = getDenoisedPath(section);
   try {
     const match = await matchRawPath(routingEngine, cityId, rawPath);
-    if (match) return { positions: match.line.positions, isOnRoads: true };
+    if (match) return { positions: listLinePositions(match.line), isOnRoads: true };
   } catch (error) {
     logger.warn({ err: error, cityId }, 'Map matching failed');
   }
@@ -68,7 +69,7 @@ async function routeGap(
       { ...to, headingDeg: null },
     );
     const maxLengthM = (MAX_VEHICLE_SPEED_MPS * (to.ts - from.ts)) / 1000;
-    if (line.lengthM <= maxLengthM) return { positions: line.positions, isOnRoads: true };
+    if (line.lengthM <= maxLengthM) return { positions: listLinePositions(line), isOnRoads: true };
   } catch (error) {
     logger.warn({ err: error, cityId }, 'Routing across a gap in a trace failed');
   }
@@ -99,6 +100,6 @@ export async function measureActualDistance(
   return {
     distanceM: Math.round(path.lengthM),
     source: parts.every((part) => part.isOnRoads) ? 'mapMatched' : 'rawTrace',
-    pathPolyline: encodePolyline(path.positions),
+    pathPolyline: encodePolyline(listLinePositions(path)),
   };
 }

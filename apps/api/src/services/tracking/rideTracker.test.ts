@@ -1,6 +1,7 @@
 import {
   getConnectionState,
   getDistanceM,
+  listLinePositions,
   type LocationSample,
   type Position,
   type TrackingRoute,
@@ -28,7 +29,7 @@ const ORIGIN: GridPoint = [0, 0];
 const TARGET: GridPoint = [2000, 0];
 
 function planThrough(waypoints: GridPoint[]) {
-  const { positions } = createGridLine(waypoints);
+  const positions = listLinePositions(createGridLine(waypoints));
   const path = splitIntoSteps(createRoadPath(positions));
   return estimateRoute(path, NO_LEARNED_SPEEDS, positions[0]!, TRACE_START_MS);
 }

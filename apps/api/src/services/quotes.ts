@@ -9,14 +9,9 @@ import {
 import { RoutingError } from '../adapters/routingEngine';
 import type { AppContext } from '../context';
 import { enqueueJob } from '../database/jobQueue';
-import { runTransaction } from '../database/pool';
 import { getCity } from '../database/repositories/cities';
 import { listFareRules } from '../database/repositories/fareRules';
-import {
-  deleteQuotesExpiredBy,
-  insertQuote,
-  type StoredQuote,
-} from '../database/repositories/quotes';
+import { deleteQuotesExpiredBy, insertQuote } from '../database/repositories/quotes';
 import { UnprocessableError } from '../errors/appErrors';
 import type { PartyCaller } from './auth/authorization';
 import { listNearbyDrivers, rankByDrivingTime } from './dispatch/nearbyDrivers';
@@ -46,28 +41,24 @@ async function rankNearestDrivers(
   return rankByDrivingTime(context, cityId, pickup, nearestDrivers);
 }
 
-function storeQuote(context: AppContext, quote: StoredQuote): Promise<string> {
-  return runTransaction(context.pool, async (transaction) => {
-    await enqueueJob(transaction, 'deleteExpiredQuotes', {}, { runAtMs: quote.expiresAtMs });
-    return insertQuote(transaction, quote);
-  });
-}
-
 export async function createQuote(
   context: AppContext,
   { userId: passengerId, cityId }: PartyCaller,
   { pickup, destination }: Pick<Quote, 'pickup' | 'destination'>,
 ): Promise<Quote> {
-  const city = await getCity(context.pool, cityId);
+  const { pool } = context;
+  const [city, cityRules] = await Promise.all([getCity(pool, cityId), listFareRules(pool, cityId)]);
   if (!isInsideCity(city, pickup) || !isInsideCity(city, destination)) {
     throw new UnprocessableError('OUTSIDE_SERVICE_AREA');
   }
-  const fareRules = (await listFareRules(context.pool, cityId)).filter((rule) => rule.active);
+  const fareRules = cityRules.filter((rule) => rule.active);
   if (!city.active || fareRules.length === 0) throw new UnprocessableError('NO_ACTIVE_CATEGORY');
 
+  const expiresAtMs = context.clock.getNowMs() + QUOTE_LIFETIME_MS;
   const [{ polyline, distanceM, durationS }, drivers] = await Promise.all([
     context.routePlanner.planRoute(cityId, pickup, destination).catch(throwRoutingRefusal),
     rankNearestDrivers(context, cityId, pickup, fareRules),
+    enqueueJob(pool, 'deleteExpiredQuotes', {}, { runAtMs: expiresAtMs }),
   ]);
   const options = fareRules.map((rule) => {
     const estimatedFareCents = calculateFareCents(rule, distanceM, durationS);
@@ -79,9 +70,8 @@ export async function createQuote(
     };
   });
 
-  const expiresAtMs = context.clock.getNowMs() + QUOTE_LIFETIME_MS;
   const quote = { pickup, destination, polyline, distanceM, durationS, expiresAtMs };
-  const id = await storeQuote(context, { ...quote, passengerId, cityId, fareRules });
+  const id = await insertQuote(pool, { ...quote, passengerId, cityId, fareRules });
   return { ...quote, id, options };
 }
 

@@ -19,9 +19,9 @@ export const SOCKET_SERVER_OPTIONS = {
   // HTTP long-polling would need sticky routing.
   transports: ['websocket'],
   serveClient: false,
-  // Both ends detect a dead link within the sum of the two.
-  pingInterval: 6_500,
-  pingTimeout: 3_000,
+  // These pings only free dead sockets. The app detects a dead link sooner, with its own heartbeat.
+  pingInterval: 25_000,
+  pingTimeout: 10_000,
   connectTimeout: 10_000,
   maxHttpBufferSize: 16 * 1024,
 } satisfies Partial<ServerOptions>;

@@ -10,6 +10,7 @@ import type {
 import { io, type Socket } from 'socket.io-client';
 import { ApiError } from '../api/apiError';
 import { getLanguage } from '../translations';
+import { createHeartbeat } from './heartbeat';
 import type { ServerClock } from './serverClock';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -36,6 +37,10 @@ export class SocketConnection {
   private readonly socket: Socket;
   private readonly openedAtMs: number;
   private readonly pendingEvents = new Set<{ sentAtMs: number; fail(): void }>();
+  private readonly heartbeat = createHeartbeat({
+    sendProbe: () => this.socket.emit('clock:sync', {}, () => {}),
+    onTimeout: () => this.fail('heartbeatTimeout'),
+  });
   private hasMissedAcknowledgement = false;
   private token: string;
 
@@ -52,10 +57,11 @@ export class SocketConnection {
     for (const [name, handleEvent] of Object.entries(options.eventHandlers)) {
       this.socket.on(name, handleEvent);
     }
-    this.socket.io.on('ping', () => {
-      this.hasMissedAcknowledgement = false;
+    this.socket.on('connect', () => {
+      this.socket.io.engine.on('packet', () => this.recordPacket());
+      this.recordPacket();
+      options.onConnect();
     });
-    this.socket.on('connect', options.onConnect);
     this.socket.on('connect_error', (error: Error & { data?: Partial<ErrorResponse> }) => {
       this.fail(error.data?.error?.code === 'UNAUTHENTICATED' ? 'tokenRefused' : 'connectFailed');
     });
@@ -64,7 +70,7 @@ export class SocketConnection {
     });
   }
 
-  /** False from a missed acknowledgement until the server's next heartbeat. */
+  /** False from a missed acknowledgement until the server's next packet. */
   isResponsive(): boolean {
     return this.socket.connected && !this.hasMissedAcknowledgement;
   }
@@ -116,7 +122,14 @@ export class SocketConnection {
 
   close(): void {
     this.socket.off().disconnect();
+    this.heartbeat.stop();
     this.pendingEvents.forEach((pendingEvent) => pendingEvent.fail());
+  }
+
+  private recordPacket(): void {
+    if (!this.socket.connected) return;
+    this.hasMissedAcknowledgement = false;
+    this.heartbeat.recordPacket();
   }
 
   private fail(cause: CloseCause): void {

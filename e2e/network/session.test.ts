@@ -1,7 +1,8 @@
+import { SocketConnection } from '@pertinho/mobile/src/services/socketConnection';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage } from 'node:http';
 import { apiRoutes } from '@pertinho/shared';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   NEW_PHONE,
   advanceRateLimitTime,
@@ -73,8 +74,11 @@ describe('an access token that expires', () => {
     const driver = await createDriver(server);
     const phone = await connectPhone(server, driver);
     const uploadRequests = recordRequests(apiRoutes.uploadSamples.path);
-    server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS - 60_000);
+    server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS - 55_000);
     await phone.client.reconnect();
+    // The drive runs on a fast clock, which would outrun the renewal's requests.
+    const renewToken = vi.spyOn(SocketConnection.prototype, 'renewToken');
+    await waitUntil(() => expect(renewToken).toHaveResolved());
 
     const sampleTimes = await phone.driveEast(-600, 200);
 

@@ -1,6 +1,6 @@
-import { SocketConnection } from '@pertinho/mobile/src/services/socketConnection';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage } from 'node:http';
+import { SocketConnection } from '@pertinho/mobile/src/services/socketConnection';
 import { apiRoutes } from '@pertinho/shared';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {

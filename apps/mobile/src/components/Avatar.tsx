@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 const APPEARANCES = {
   green: { fill: 'primaryContainer', content: 'onPrimaryContainer' },
   white: { fill: 'surface', content: 'onPrimaryContainer' },
-  dark: { fill: 'onSurface', content: 'onDark' },
+  dark: { fill: 'onSurface', content: 'inverseOnSurface' },
   grey: { fill: 'surfaceVariant', content: 'onSurfaceVariant' },
 } as const;
 

@@ -27,7 +27,7 @@ export function FigureTile({ accessibilityLabel, ...content }: FigureTileProps) 
   const isKnown = content.value !== null;
   return (
     <View {...accessibilityProps} style={[styles.tile, !isKnown && styles.unknown]}>
-      <AppText variant="figureLarge" color={isKnown ? 'onDark' : 'onSurfaceVariant'}>
+      <AppText variant="figureLarge" color={isKnown ? 'inverseOnSurface' : 'onSurfaceVariant'}>
         {content.value ?? '–'}
       </AppText>
       <AppText variant="overline" color={isKnown ? 'primaryContainer' : 'onSurfaceVariant'}>

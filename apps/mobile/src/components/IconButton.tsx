@@ -54,8 +54,8 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    width: sizes.minPressable,
+    height: sizes.minPressable,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

@@ -16,7 +16,7 @@ export function RadioChips<Value extends string>({
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'onDark' : 'onSurface';
+        const color = isSelected ? 'inverseOnSurface' : 'onSurface';
         return (
           <Card
             key={option.value}
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     minWidth: 92,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.minPressable,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

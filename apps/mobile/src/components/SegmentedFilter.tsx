@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.minPressable,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

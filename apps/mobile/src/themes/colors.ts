@@ -7,8 +7,8 @@ export const colors = {
   onSurfaceVariant: '#66625A',
   placeholder: '#716D64',
   /** Text on a card filled with `onSurface`. */
-  onDark: '#F4F2ED',
-  onDarkVariant: '#C9C5BB',
+  inverseOnSurface: '#F4F2ED',
+  inverseOnSurfaceVariant: '#C9C5BB',
 
   primary: '#1F7A55',
   onPrimary: '#FFFFFF',

@@ -100,7 +100,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
 
 const styles = StyleSheet.create({
   phone: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.minPressable,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',

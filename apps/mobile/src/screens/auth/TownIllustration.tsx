@@ -46,7 +46,13 @@ function TownBlock({ index }: { index: number }) {
 
   return (
     <View style={[styles.block, parkIcon && styles.park]}>
-      {icon && <Icon name={icon} size={26} color={parkIcon ? 'headerGradient' : 'onDarkVariant'} />}
+      {icon && (
+        <Icon
+          name={icon}
+          size={26}
+          color={parkIcon ? 'headerGradient' : 'inverseOnSurfaceVariant'}
+        />
+      )}
     </View>
   );
 }
@@ -76,7 +82,7 @@ export function TownIllustration() {
         <View style={[styles.pickup, getFrame(6.4, 4, 22, 22)]} />
         <View style={[styles.labelAnchor, getFrame(6.4, 4, 120, 96)]}>
           <View style={styles.label}>
-            <AppText variant="pill" color="onDark" allowFontScaling={false}>
+            <AppText variant="pill" color="inverseOnSurface" allowFontScaling={false}>
               {t('auth.phone.you')}
             </AppText>
           </View>

@@ -40,10 +40,10 @@ export function ProfileHeader({ upload, onPhotoPress }: ProfileHeaderProps) {
           </View>
         </Pressable>
         <View style={styles.details}>
-          <AppText variant="titleLarge" color="onDark">
+          <AppText variant="titleLarge" color="inverseOnSurface">
             {user.name}
           </AppText>
-          <AppText variant="figureSmall" color="onDarkVariant">
+          <AppText variant="figureSmall" color="inverseOnSurfaceVariant">
             {formatPhone(user.phone)}
           </AppText>
           <Row gap={6} style={styles.pills}>

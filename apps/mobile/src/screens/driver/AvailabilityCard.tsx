@@ -38,10 +38,10 @@ export function AvailabilityCard() {
   return (
     <Card variant={isOn ? 'dark' : 'plain'} style={styles.card}>
       <View accessible style={styles.text}>
-        <AppText variant="titleLarge" color={isOn ? 'onDark' : 'onSurface'}>
+        <AppText variant="titleLarge" color={isOn ? 'inverseOnSurface' : 'onSurface'}>
           {title}
         </AppText>
-        <AppText variant="caption" color={isOn ? 'onDarkVariant' : 'onSurfaceVariant'}>
+        <AppText variant="caption" color={isOn ? 'inverseOnSurfaceVariant' : 'onSurfaceVariant'}>
           {t(`driver.availability.description.${descriptionKey}`)}
         </AppText>
       </View>

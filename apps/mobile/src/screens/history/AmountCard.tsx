@@ -25,17 +25,17 @@ export function AmountCard({ title, amountCents, icon, description, note }: Amou
       <AppText role="heading" variant="overline" color="primaryContainer">
         {title}
       </AppText>
-      <AppText variant="figureHero" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="figureHero" color="inverseOnSurface" numberOfLines={1} adjustsFontSizeToFit>
         {amount}
       </AppText>
       <Row gap={spacing.small}>
-        <Icon name={icon} size={18} color="onDark" />
-        <AppText variant="bodyStrong" color="onDark" style={styles.description}>
+        <Icon name={icon} size={18} color="inverseOnSurface" />
+        <AppText variant="bodyStrong" color="inverseOnSurface" style={styles.description}>
           {description}
         </AppText>
       </Row>
       {note ? (
-        <AppText variant="caption" color="onDarkVariant">
+        <AppText variant="caption" color="inverseOnSurfaceVariant">
           {note}
         </AppText>
       ) : null}

@@ -27,10 +27,10 @@ export function AccountHeader({ account: { user, driverProfile } }: { account: A
       <Row>
         <Avatar user={user} size={52} />
         <View style={styles.identity}>
-          <AppText role="heading" variant="title" color="onDark">
+          <AppText role="heading" variant="title" color="inverseOnSurface">
             {user.name}
           </AppText>
-          <AppText variant="figureSmall" color="onDarkVariant" selectable>
+          <AppText variant="figureSmall" color="inverseOnSurfaceVariant" selectable>
             {formatPhone(user.phone)}
           </AppText>
         </View>

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   emergencyText: { gap: spacing.tiny },
   callToAction: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.minPressable,
     paddingHorizontal: spacing.card,
     borderRadius: radii.control,
     backgroundColor: colors.surface,

@@ -30,13 +30,15 @@ function AlertSummaryCard({ alert, review }: { alert: Alert; review: RideReview 
       <AppText variant="overline" color="warning">
         {t(`operator.alerts.kind.${alert.kind}`)}
       </AppText>
-      <AppText variant="heading" color="onDark">
+      <AppText variant="heading" color="inverseOnSurface">
         {formatAlertSummary(alert)}
       </AppText>
-      {comment ? <AppText color="onDark">“{comment}”</AppText> : null}
-      {review?.ride.cancelledBy && <AppText color="onDark">{formatCancelReason(review)}</AppText>}
+      {comment ? <AppText color="inverseOnSurface">“{comment}”</AppText> : null}
+      {review?.ride.cancelledBy && (
+        <AppText color="inverseOnSurface">{formatCancelReason(review)}</AppText>
+      )}
       {alert.kind === 'cancelledBeforeQueuedStart' && (
-        <AppText variant="caption" color="onDarkVariant">
+        <AppText variant="caption" color="inverseOnSurfaceVariant">
           {t('operator.alerts.queuedStart')}
         </AppText>
       )}

@@ -59,7 +59,7 @@ export function ZoomablePhoto({ url, label }: { url: string; label: string }) {
         <ActivityIndicator
           aria-label={t('common.loading')}
           size="large"
-          color={colors.onDark}
+          color={colors.inverseOnSurface}
           style={StyleSheet.absoluteFill}
         />
       )}

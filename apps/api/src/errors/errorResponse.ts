@@ -1,6 +1,6 @@
 import { translateFieldError, type ErrorResponse, type Language } from '@pertinho/shared';
 import type { Logger } from 'pino';
-import { ERROR_MESSAGES } from '../i18n/errorMessages';
+import { MESSAGES_BY_ERROR_CODE } from '../i18n/errorMessages';
 import { AppError, ValidationError } from './appErrors';
 
 /** Returns `error` if it is a refusal. Logs any other error and returns INTERNAL_ERROR. */
@@ -12,7 +12,7 @@ export function toAppError(error: unknown, logger: Logger): AppError {
 
 export function buildErrorResponse(error: AppError, language: Language): ErrorResponse {
   const { code, details } = error;
-  const message = ERROR_MESSAGES[code][language];
+  const message = MESSAGES_BY_ERROR_CODE[code][language];
   if (!(error instanceof ValidationError)) return { error: { code, message, ...details } };
 
   const fields: Record<string, string> = {};

@@ -3,7 +3,7 @@ import { ACCOUNT_ERROR_MESSAGES } from './accountErrorMessages';
 import { RIDE_ERROR_MESSAGES } from './rideErrorMessages';
 import type { Translations } from './translations';
 
-export const ERROR_MESSAGES: Record<ErrorCode, Translations> = {
+export const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, Translations> = {
   ...ACCOUNT_ERROR_MESSAGES,
   ...RIDE_ERROR_MESSAGES,
   VALIDATION_FAILED: { 'pt-BR': 'Confira os dados informados.', en: 'Check the details entered.' },

@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@pertinho/shared';
 import type { BaseContext } from '../context';
-import { getUserLanguage } from '../database/repositories/callers';
+import { getNotificationLanguage } from '../database/repositories/callers';
 import type { Translations } from '../i18n/translations';
 
 export type NotificationText = Translations<{ title: string; body: string }>;
@@ -11,6 +11,6 @@ export async function notifyUser(
   kind: NotificationKind,
   text: NotificationText,
 ): Promise<void> {
-  const { title, body } = text[await getUserLanguage(context.pool, userId)];
+  const { title, body } = text[await getNotificationLanguage(context.pool, userId)];
   context.pushSender.send(userId, title, body, kind);
 }

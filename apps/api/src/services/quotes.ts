@@ -18,7 +18,7 @@ import { listNearbyDrivers, rankByDrivingTime } from './dispatch/nearbyDrivers';
 import { MINUTE_MS } from './durations';
 
 const QUOTE_LIFETIME_MS = 5 * MINUTE_MS;
-// Routing these drivers is the slowest part of a quote.
+// Each driver adds a matrix source and an edge lookup to the routing of a quote.
 const RANKED_DRIVER_COUNT_PER_CATEGORY = 2;
 
 function throwRoutingRefusal(error: unknown): never {

@@ -26,7 +26,10 @@ export async function findCaller(
   return rows[0];
 }
 
-export async function getUserLanguage(database: Database, userId: string): Promise<Language> {
+export async function getNotificationLanguage(
+  database: Database,
+  userId: string,
+): Promise<Language> {
   const result = await database.query<{ language: Language }>(
     'SELECT language FROM users WHERE id = $1',
     [userId],

@@ -1,5 +1,5 @@
 import type { BaseContext } from '../../context';
-import { getUserLanguage } from '../../database/repositories/callers';
+import { getNotificationLanguage } from '../../database/repositories/callers';
 import {
   getEmergencySummary,
   type EmergencySummary,
@@ -16,7 +16,7 @@ async function sendEmergencySms(
 ): Promise<void> {
   const isLinkLive = context.clock.getNowMs() < emergency.linkExpiresAtMs;
   const linkUrl = isLinkLive ? buildShareUrl(context.config, emergency.linkToken) : null;
-  const language = await getUserLanguage(context.pool, recipient.languageUserId);
+  const language = await getNotificationLanguage(context.pool, recipient.languageUserId);
   const text = buildEmergencyText({ ...emergency, linkUrl }, language);
   await context.smsGateway.send(recipient.phone, text);
 }

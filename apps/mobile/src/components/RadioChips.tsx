@@ -1,39 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../themes';
 import { AppText } from './AppText';
-import { Card } from './Card';
 import { Icon } from './Icon';
-import type { RadioGroupProps } from './RadioTiles';
+import { RadioGroup, type RadioGroupProps, type RadioOption } from './RadioGroup';
+
+function renderChip(option: RadioOption<string>, isSelected: boolean) {
+  const color = isSelected ? 'inverseOnSurface' : 'onSurface';
+  return (
+    <>
+      {option.icon && <Icon name={option.icon} size={18} color={color} />}
+      <AppText variant="label" color={color}>
+        {option.label}
+      </AppText>
+    </>
+  );
+}
 
 /** A row of short options, such as the payment methods. It wraps when they do not fit. */
-export function RadioChips<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: RadioGroupProps<Value>) {
+export function RadioChips<Value extends string>(props: RadioGroupProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'inverseOnSurface' : 'onSurface';
-        return (
-          <Card
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            variant={isSelected ? 'dark' : 'plain'}
-            style={styles.chip}
-            onPress={() => onChange(option.value)}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <AppText variant="label" color={color}>
-              {option.label}
-            </AppText>
-          </Card>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...props}
+      style={styles.group}
+      optionStyle={styles.chip}
+      selectedVariant="dark"
+      renderOption={renderChip}
+    />
   );
 }
 

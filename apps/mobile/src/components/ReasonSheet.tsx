@@ -6,7 +6,8 @@ import { useSchemaForm } from '../hooks/useSchemaForm';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ModalSheet } from './ModalSheet';
-import { RadioTiles, type RadioOption } from './RadioTiles';
+import type { RadioOption } from './RadioGroup';
+import { RadioTiles } from './RadioTiles';
 import { TextField } from './TextField';
 
 const commentFormSchema = z.object({

@@ -6,7 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { LocationPermissionDialog } from '../../components/LocationPermissionDialog';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
-import { RadioTiles, type RadioOption } from '../../components/RadioTiles';
+import type { RadioOption } from '../../components/RadioGroup';
+import { RadioTiles } from '../../components/RadioTiles';
 import { formatCity } from '../../formatting/names';
 import type { useCitySelection } from './useCitySelection';
 

@@ -2,7 +2,7 @@ import { OFFER_TIMEOUT_MS, SEARCH_TIMEOUT_MS, apiRoutes, type Quote } from '@per
 import { expect } from '@playwright/test';
 import { SAMPLE_FARE_RATES } from '../../dev/seed/citySeed';
 import type { AppPage } from '../support/appPage';
-import { test } from '../support/fixtures';
+import { test as baseTest } from '../support/fixtures';
 
 const MAX_OFFER_DELAY_MS = 3_000;
 const CATEGORY_NAMES = { moto: /Moto/, car: /Car(?! Plus)(?!d)/, car_plus: /Car Plus/ };
@@ -18,10 +18,27 @@ async function chooseDestination(app: AppPage, text: string, resultName: RegExp)
   return (await quoteResponse).json();
 }
 
-async function goOnline(app: AppPage): Promise<void> {
-  await app.getControl('switch', 'Online').click();
-  await app.expectText('Waiting for requests');
+interface BookingFixtures {
+  /** Online, near the pickup. */
+  driverApp: AppPage;
+  /** On the quote of a ride from the square to the bus station. */
+  passengerApp: AppPage;
 }
+
+const test = baseTest.extend<BookingFixtures>({
+  async driverApp({ openApp, driver, landmarks }, provide) {
+    const app = await openApp(driver, landmarks.market);
+    await app.getControl('switch', 'Online').click();
+    await app.expectText('Waiting for requests');
+    await provide(app);
+  },
+
+  async passengerApp({ openApp, passenger, landmarks }, provide) {
+    const app = await openApp(passenger, landmarks.square);
+    await chooseDestination(app, 'rodoviaria', /^Rodoviária/);
+    await provide(app);
+  },
+});
 
 test('acceptance check 1: a new passenger reaches the home map with no rides', async ({
   openApp,
@@ -82,16 +99,9 @@ test('acceptance check 2: a short ride costs the minimum fare', async ({
 });
 
 test("acceptance check 5: the passenger sees the accepting driver's car and plate", async ({
-  openApp,
-  passenger,
-  driver,
-  landmarks,
+  driverApp,
+  passengerApp,
 }) => {
-  const driverApp = await openApp(driver, landmarks.market);
-  await goOnline(driverApp);
-  const passengerApp = await openApp(passenger, landmarks.square);
-  await chooseDestination(passengerApp, 'rodoviaria', /^Rodoviária/);
-
   await passengerApp.pressButton('Request Car');
   await driverApp.expectText('Accept', MAX_OFFER_DELAY_MS);
   await driverApp.pressButton('Accept');
@@ -101,16 +111,9 @@ test("acceptance check 5: the passenger sees the accepting driver's car and plat
 });
 
 test('acceptance check 6: an unanswered request ends with no driver', async ({
-  openApp,
-  passenger,
-  driver,
-  landmarks,
+  driverApp,
+  passengerApp,
 }) => {
-  const driverApp = await openApp(driver, landmarks.market);
-  await goOnline(driverApp);
-  const passengerApp = await openApp(passenger, landmarks.square);
-  await chooseDestination(passengerApp, 'rodoviaria', /^Rodoviária/);
-
   await passengerApp.pressButton('Request Car');
   await driverApp.expectText('Accept');
 

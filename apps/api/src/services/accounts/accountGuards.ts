@@ -3,6 +3,7 @@ import type { Database } from '../../database/pool';
 import { findOpenRide } from '../../database/repositories/rideViews';
 import {
   isLastActiveOperator,
+  isPhoneReserved,
   lockPartyStatus,
   lockUser,
   type UserRecord,
@@ -38,6 +39,10 @@ export async function lockActiveAccount(transaction: Database, userId: string): 
 
 export async function assertNoOpenRide(database: Database, userId: string): Promise<void> {
   if (await findOpenRide(database, userId)) throw new ConflictError('RIDE_ACTIVE');
+}
+
+export async function assertPhoneNotReserved(database: Database, phone: string): Promise<void> {
+  if (await isPhoneReserved(database, phone)) throw new ForbiddenError('ACCOUNT_SUSPENDED');
 }
 
 /** Call it before locking the user's row. */

@@ -9,7 +9,7 @@ import { deleteUserSessions } from '../../database/repositories/sessions';
 import { getUser, updateUser } from '../../database/repositories/users';
 import { ConflictError, ForbiddenError, UnprocessableError } from '../../errors/appErrors';
 import { publishAccountChange } from './accountEvents';
-import { lockEditableAccount } from './accountGuards';
+import { assertPhoneNotReserved, lockEditableAccount } from './accountGuards';
 import { assertOwnPhoto } from './photos';
 
 async function assertCityActive(database: Database, cityId: string): Promise<void> {
@@ -45,6 +45,8 @@ export async function registerUser(
     if (isRepeat) return;
     if (user.role !== null) throw new ConflictError('ALREADY_REGISTERED');
 
+    // The number may have been reserved since its sign-in.
+    await assertPhoneNotReserved(transaction, user.phone);
     await assertCityActive(transaction, cityId);
     await updateUser(transaction, userId, registration);
     if (role === 'driver') {

@@ -10,9 +10,13 @@ import {
   insertSession,
   rotateRefreshToken,
 } from '../../database/repositories/sessions';
-import { findUser, isPhoneReserved, upsertUserByPhone } from '../../database/repositories/users';
-import { ForbiddenError, UnauthenticatedError } from '../../errors/appErrors';
-import { assertNoOpenRide, lockOwnAccount } from '../accounts/accountGuards';
+import { findUser, upsertUserByPhone } from '../../database/repositories/users';
+import { UnauthenticatedError } from '../../errors/appErrors';
+import {
+  assertNoOpenRide,
+  assertPhoneNotReserved,
+  lockOwnAccount,
+} from '../accounts/accountGuards';
 import { withdrawPendingOffer } from '../dispatch/offerWithdrawal';
 import { DAY_MS } from '../durations';
 import { issueAccessToken } from './accessTokens';
@@ -34,9 +38,7 @@ export async function signInWithCode(
   const tokenHash = computeKeyedHash(context.config, 'refreshToken', refreshToken);
   const { userId, sessionId } = await runTransaction(context.pool, async (transaction) => {
     const { id, role } = await upsertUserByPhone(transaction, phone, nowMs);
-    if (role === null && (await isPhoneReserved(transaction, phone))) {
-      throw new ForbiddenError('ACCOUNT_SUSPENDED');
-    }
+    if (role === null) await assertPhoneNotReserved(transaction, phone);
     // Two phones would stream two positions for one vehicle.
     if (role === 'driver') await deleteUserSessions(transaction, id);
     return { userId: id, sessionId: await insertSession(transaction, id, tokenHash, nowMs) };

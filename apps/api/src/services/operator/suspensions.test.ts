@@ -1,6 +1,6 @@
 import { apiRoutes } from '@pertinho/shared';
 import { describe, expect, it, vi } from 'vitest';
-import { queryRows, reinstateAccount, suspendAccount } from '../../../test/accountFlows';
+import { queryRows, reinstateAccount, signIn, suspendAccount } from '../../../test/accountFlows';
 import { callApi, connectSocket } from '../../../test/apiClient';
 import { createRide } from '../../../test/rideFactories';
 import { startTestServer } from '../../../test/testServer';
@@ -23,6 +23,19 @@ describe('suspending an account', () => {
       user: { status: 'suspended', suspensionReason: 'Direção perigosa' },
       driverProfile: { online: false },
     });
+  });
+
+  it("keeps a deleted account's number from registering, although it has signed in again", async () => {
+    const { server, operator, driver } = await createOperatorAndDriver();
+    await callApi(driver, apiRoutes.deleteAccount);
+    const client = await signIn(server, driver.phone);
+    await suspendAccount(operator, driver.id);
+
+    const response = await callApi(client, apiRoutes.registerUser, {
+      body: { role: 'passenger', name: driver.name, cityId: server.cityId },
+    });
+
+    expect(response.body.error.code).toBe('ACCOUNT_SUSPENDED');
   });
 
   it('fault case 11: applies at once to an open socket', async () => {

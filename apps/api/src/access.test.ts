@@ -80,6 +80,7 @@ GET /operator/alerts/:alertId                     401  403 403 403 ok  403 403 s
 POST /operator/alerts/:alertId/handling           401  403 403 403 ok  403 403 sus 403 403
 GET /operator/accounts                            401  403 403 403 ok  403 403 sus 403 403
 GET /operator/accounts/:userId                    401  403 403 403 ok  403 403 sus 403 403
+GET /operator/accounts/:userId/links              401  403 403 403 ok  403 403 sus 403 403
 POST /operator/accounts/:userId/suspension        401  403 403 403 ok  403 403 sus 403 403
 POST /operator/accounts/:userId/reinstatement     401  403 403 403 ok  403 403 sus 403 403
 GET /operator/rides                               401  403 403 403 ok  403 403 sus 403 403

@@ -133,6 +133,7 @@ function buildOperatorInputs({ driver, cityId, rideId, alertId }: CallTargets): 
     'POST /operator/alerts/:alertId/handling': { params: { alertId } },
     'GET /operator/accounts': { query: { text: 'carlos' } },
     'GET /operator/accounts/:userId': { params },
+    'GET /operator/accounts/:userId/links': { params },
     'POST /operator/accounts/:userId/suspension': { params, body: { reason } },
     'POST /operator/accounts/:userId/reinstatement': { params, body: { reason } },
     'GET /operator/rides': { query: { cursor: rideId } },

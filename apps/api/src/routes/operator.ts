@@ -1,6 +1,6 @@
 import { apiRoutes } from '@pertinho/shared';
 import type { AppContext } from '../context';
-import { getAccount, searchAccounts } from '../services/operator/accounts';
+import { getAccount, listLinkedAccounts, searchAccounts } from '../services/operator/accounts';
 import { getAlertDetails, getAlertPage, markAlertHandled } from '../services/operator/alerts';
 import { getDriverPage, reviewDriver } from '../services/operator/driverReviews';
 import { changeFareRule, listCityFareRules } from '../services/operator/fareSettings';
@@ -30,6 +30,9 @@ export function mountOperatorRoutes(mountRoute: MountRoute, context: AppContext)
 
   mountRoute(apiRoutes.searchAccounts, ({ query }) => searchAccounts(context, query.text));
   mountRoute(apiRoutes.getAccount, ({ params }) => getAccount(context, params.userId));
+  mountRoute(apiRoutes.listLinkedAccounts, ({ params }) =>
+    listLinkedAccounts(context, params.userId),
+  );
   mountRoute(apiRoutes.suspendAccount, ({ caller, params, body }) =>
     suspendAccount(context, { operatorId: caller.userId, ...params, ...body }),
   );

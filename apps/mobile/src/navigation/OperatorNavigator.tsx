@@ -30,7 +30,11 @@ export function OperatorNavigator() {
       <Stack.Screen name="Fares" component={FaresScreen} />
       <Stack.Screen name="FareRule" component={FareRuleScreen} />
       <Stack.Screen name="Accounts" component={AccountsScreen} />
-      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen
+        name="Account"
+        component={AccountScreen}
+        getId={({ params }) => params.userId}
+      />
       <Stack.Screen name="Profile" component={ProfileScreen} />
     </Stack.Navigator>
   );

@@ -49,7 +49,7 @@ export type FareRule = z.infer<typeof fareRuleSchema>;
 export const alertSchema = z.object({
   id: idSchema,
   kind: z.enum(['emergency', 'lowRating', 'cancelledAfterStart', 'cancelledBeforeQueuedStart']),
-  /** The party who raised the emergency, gave the rating or cancelled. */
+  /** The party who raised the emergency, gave the rating, cancelled, or started a cancelled ride. */
   raisedBy: partyRoleSchema,
   createdAtMs: z.int(),
   handled: z.boolean(),
@@ -150,6 +150,14 @@ export const operatorRoutes = {
     access,
     params: userParamsSchema,
     response: accountSchema,
+  }),
+  /** The other accounts with this one's phone or CPF, newest first. Deletion frees both. */
+  listLinkedAccounts: defineRoute({
+    method: 'get',
+    path: '/operator/accounts/:userId/links',
+    access,
+    params: userParamsSchema,
+    response: z.array(accountSchema),
   }),
   suspendAccount: defineRoute({
     method: 'post',

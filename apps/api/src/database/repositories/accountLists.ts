@@ -62,3 +62,20 @@ export async function searchUserIds(
   );
   return rows.map((row) => row.id);
 }
+
+/** Returns the other users who have the phone or the CPF of `userId`, newest first. */
+export async function listLinkedUserIds(
+  database: Database,
+  userId: string,
+  limit: number,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT id FROM users WHERE id <> $1 AND name IS NOT NULL AND id = ANY (ARRAY(
+       SELECT id FROM users WHERE phone = (SELECT phone FROM users WHERE id = $1)
+       UNION SELECT user_id FROM driver_profiles
+         WHERE cpf = (SELECT cpf FROM driver_profiles WHERE user_id = $1)))
+     ORDER BY created_at DESC, id LIMIT $2`,
+    [userId, limit],
+  );
+  return rows.map((row) => row.id);
+}

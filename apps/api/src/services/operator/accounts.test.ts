@@ -1,9 +1,17 @@
-import { apiRoutes } from '@pertinho/shared';
+import { apiRoutes, ERASURE_DELAY_DAYS } from '@pertinho/shared';
 import { describe, expect, it } from 'vitest';
-import { queryRows } from '../../../test/accountFlows';
+import {
+  buildApplication,
+  queryRows,
+  registerAccount,
+  submitApplication,
+  VALID_CPF,
+} from '../../../test/accountFlows';
 import { callApi } from '../../../test/apiClient';
-import { startTestServer } from '../../../test/testServer';
+import { createRide } from '../../../test/rideFactories';
+import { startTestServer, type TestServer } from '../../../test/testServer';
 import { createDriver, createOperator, createPassenger } from '../../../test/userFactories';
+import { DAY_MS } from '../durations';
 
 const DRIVER_NAME = 'João da Conceição';
 
@@ -51,5 +59,50 @@ describe('searching accounts', () => {
     });
 
     expect(body[0]?.user.id).toBe(passenger.id);
+  });
+});
+
+describe('linked accounts', () => {
+  /** The driver's recent ride delays the erasure. */
+  async function createDeletedDriver(server: TestServer) {
+    const { driver } = await createRide(server, 'closed');
+    await queryRows(server, 'UPDATE driver_profiles SET cpf = $1', [VALID_CPF]);
+    await callApi(driver, apiRoutes.deleteAccount);
+    return driver;
+  }
+
+  async function listLinkedIds(server: TestServer, userId: string): Promise<string[]> {
+    const operator = await createOperator(server);
+    const { body } = await callApi(operator, apiRoutes.listLinkedAccounts, { params: { userId } });
+    return body.map(({ user }) => user.id);
+  }
+
+  it("lists the account that took a deleted account's phone", async () => {
+    const server = await startTestServer();
+    const deletedDriver = await createDeletedDriver(server);
+
+    const passenger = await registerAccount(server, 'passenger', deletedDriver.phone);
+
+    expect(await listLinkedIds(server, deletedDriver.id)).toEqual([passenger.id]);
+  });
+
+  it("lists the deleted account that had an applicant's CPF", async () => {
+    const server = await startTestServer();
+    const deletedDriver = await createDeletedDriver(server);
+    const applicant = await registerAccount(server, 'driver');
+
+    await submitApplication(applicant, await buildApplication(applicant));
+
+    expect(await listLinkedIds(server, applicant.id)).toEqual([deletedDriver.id]);
+  });
+
+  it('omits an erased account', async () => {
+    const server = await startTestServer();
+    const deletedDriver = await createDeletedDriver(server);
+    const passenger = await registerAccount(server, 'passenger', deletedDriver.phone);
+
+    await server.advanceTime(ERASURE_DELAY_DAYS * DAY_MS);
+
+    expect(await listLinkedIds(server, passenger.id)).toEqual([]);
   });
 });

@@ -1,6 +1,10 @@
 import { PAGE_SIZE, phoneSchema, type Account } from '@pertinho/shared';
 import type { BaseContext } from '../../context';
-import { searchUserIds, type AccountSearch } from '../../database/repositories/accountLists';
+import {
+  listLinkedUserIds,
+  searchUserIds,
+  type AccountSearch,
+} from '../../database/repositories/accountLists';
 import { getDriverProfilesByUserId } from '../../database/repositories/driverProfiles';
 import { listUsers } from '../../database/repositories/users';
 import { NotFoundError } from '../../errors/appErrors';
@@ -16,6 +20,10 @@ export async function getAccount(context: BaseContext, userId: string): Promise<
   const [account] = await listAccounts(context, [userId]);
   if (!account) throw new NotFoundError();
   return account;
+}
+
+export async function listLinkedAccounts(context: BaseContext, userId: string): Promise<Account[]> {
+  return listAccounts(context, await listLinkedUserIds(context.pool, userId, PAGE_SIZE));
 }
 
 function parseAccountSearch(text: string): AccountSearch {

@@ -27,6 +27,7 @@ export const operator: Translations['operator'] = {
       lowRating: '{{name}} rated it {{stars}}',
       cancelledAfterStart: '{{name}} cancelled',
       cancelledBeforeQueuedStart: '{{name}} cancelled',
+      startedCancelledRide: '{{name}} started a cancelled ride',
     },
     queuedStart:
       'The driver started the ride before learning of the cancellation. Check whether the trip took place and was paid.',
@@ -172,6 +173,7 @@ export const operator: Translations['operator'] = {
     ratingCount: 'Ratings received',
     call: 'Call {{name}}',
     deleted: 'Only operators see these details, until they are erased.',
+    linked: 'Same phone or CPF',
     erasedMessage: "This account's data has been erased.",
     suspend: {
       named: 'Suspend {{name}}',

@@ -28,6 +28,7 @@ export const operator = {
       lowRating: '{{name}} deu nota {{stars}}',
       cancelledAfterStart: '{{name}} cancelou',
       cancelledBeforeQueuedStart: '{{name}} cancelou',
+      startedCancelledRide: '{{name}} iniciou uma corrida cancelada',
     },
     queuedStart:
       'O motorista iniciou a corrida antes de saber do cancelamento. Confira se a viagem aconteceu e se foi paga.',
@@ -170,6 +171,7 @@ export const operator = {
     ratingCount: 'Avaliações recebidas',
     call: 'Ligar para {{name}}',
     deleted: 'Só a central vê estes dados, até eles serem apagados.',
+    linked: 'Mesmo celular ou CPF',
     erasedMessage: 'Os dados desta conta já foram apagados.',
     suspend: {
       named: 'Suspender {{name}}',

@@ -18,6 +18,7 @@ import { ReviewActions } from '../drivers/ReviewActions';
 import { OperatorTopBar } from '../OperatorTopBar';
 import { AccountHeader } from './AccountHeader';
 import { DetailRow } from './DetailRow';
+import { LinkedAccounts } from './LinkedAccounts';
 import { SuspensionSheet, type SuspensionAction } from './SuspensionSheet';
 
 function AccountDetails({ account }: { account: Account }) {
@@ -43,6 +44,7 @@ function AccountDetails({ account }: { account: Account }) {
       {driverProfile?.rejectReason ? (
         <Notice title={t('operator.drivers.reject.notice')} message={driverProfile.rejectReason} />
       ) : null}
+      <LinkedAccounts userId={user.id} />
       {driverProfile && <DriverDocuments name={user.name} profile={driverProfile} />}
       <SectionLabel>{t('operator.accounts.title')}</SectionLabel>
       <Card>

@@ -84,6 +84,24 @@ it('shows a deleted account until it is erased', async () => {
   expect(screen.getByText('(64) 99999-0000')).toBeOnTheScreen();
 });
 
+it("suspends the account that took a deleted account's phone", async () => {
+  const newAccount = createAccount({ id: randomUUID(), name: 'Joana Reis' });
+  const { api, data } = await renderSearch([createAccount({ status: 'deleted' })]);
+  api.setResponse('listLinkedAccounts', [newAccount]);
+  api.setResponse('suspendAccount', newAccount);
+  await pressButton('Mariana Alves');
+  data.accounts.push(newAccount);
+
+  await pressButton('Joana Reis');
+  await pressButton('Suspend account');
+  await submitReason('Suspected fraud', 'Suspend account');
+
+  await screen.findByText('Account suspended.');
+  expect(api.getCalls('suspendAccount')).toMatchObject([
+    { params: { userId: newAccount.user.id } },
+  ]);
+});
+
 it('says that an account was erased', async () => {
   const { api } = await renderSearch([createAccount({ status: 'deleted' })]);
   api.setError('getAccount', { code: 'NOT_FOUND', message: 'Not found.' });

@@ -1,22 +1,10 @@
-import {
-  apiRoutes,
-  formatPhone,
-  MAX_SEARCH_TEXT_LENGTH,
-  PAGE_SIZE,
-  type Account,
-} from '@pertinho/shared';
-import { useNavigation } from '@react-navigation/native';
+import { apiRoutes, MAX_SEARCH_TEXT_LENGTH, PAGE_SIZE } from '@pertinho/shared';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { Icon } from '../../../components/Icon';
 import { Input } from '../../../components/Input';
-import { ListRow } from '../../../components/ListRow';
-import { MonoStrip } from '../../../components/MonoStrip';
 import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
@@ -24,25 +12,7 @@ import { useApiQuery } from '../../../hooks/apiHooks';
 import { useDebouncedText } from '../../../hooks/useDebouncedText';
 import { spacing } from '../../../themes';
 import { OperatorTopBar } from '../OperatorTopBar';
-import { AccountStatusPill } from './AccountStatusPill';
-
-function AccountCard({ account: { user, driverProfile } }: { account: Account }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <Card style={styles.card} onPress={() => navigation.navigate('Account', { userId: user.id })}>
-      <ListRow
-        leading={<Avatar user={user} />}
-        title={user.name}
-        subtitle={[t(`common.role.${user.role}`), user.city?.name].filter(Boolean).join(' · ')}
-        trailing={<Icon name="chevron-right" size={20} color="inactive" />}
-      />
-      <MonoStrip items={[formatPhone(user.phone), driverProfile?.vehicle.plate]} />
-      <AccountStatusPill status={user.status} />
-    </Card>
-  );
-}
+import { AccountCard } from './AccountCard';
 
 function AccountResults({ text }: { text: string }) {
   const { t } = useTranslation();
@@ -117,6 +87,5 @@ export function AccountsScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
   input: { marginHorizontal: spacing.screen, marginVertical: spacing.tiny },
 });

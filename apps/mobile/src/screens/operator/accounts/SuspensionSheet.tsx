@@ -17,6 +17,7 @@ export function SuspensionSheet({ action, user, onClose }: SuspensionSheetProps)
   const mutation = useApiMutation(apiRoutes[`${action}Account`], {
     invalidates: [
       apiRoutes.getAccount,
+      apiRoutes.listLinkedAccounts,
       apiRoutes.searchAccounts,
       apiRoutes.listDrivers,
       apiRoutes.getRideReview,

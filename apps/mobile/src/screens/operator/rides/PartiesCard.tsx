@@ -32,6 +32,9 @@ function PartyRow({ party, partyRole, status }: PartyRowProps) {
   }
 
   const isRestricted = status === 'suspended' || status === 'deleted';
+  const openAccount = () => navigation.navigate('Account', { userId: id });
+  // A deleted user may have registered again, which only the account's screen shows.
+  const startSuspension = status === 'deleted' ? openAccount : () => setIsSuspending(true);
   return (
     <Row gap={6}>
       <View style={styles.account}>
@@ -42,7 +45,7 @@ function PartyRow({ party, partyRole, status }: PartyRowProps) {
             isRestricted ? `${roleLabel} · ${t(`operator.accounts.status.${status}`)}` : roleLabel
           }
           trailing={false}
-          onPress={() => navigation.navigate('Account', { userId: id })}
+          onPress={openAccount}
         />
       </View>
       {status !== 'suspended' && (
@@ -50,7 +53,7 @@ function PartyRow({ party, partyRole, status }: PartyRowProps) {
           icon="account-cancel-outline"
           color="error"
           label={t('operator.accounts.suspend.named', { name })}
-          onPress={() => setIsSuspending(true)}
+          onPress={startSuspension}
         />
       )}
       {phone ? <CallButton name={name} phone={phone} /> : null}

@@ -6,7 +6,7 @@ import { selectRides } from './rideViews';
 interface NewAlert {
   kind: Alert['kind'];
   rideId: string;
-  /** The party who gave the rating or cancelled. */
+  /** The party who gave the rating, cancelled, or started a ride that the system had cancelled. */
   userId: string;
   createdAtMs: number;
 }

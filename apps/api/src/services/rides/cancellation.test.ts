@@ -197,6 +197,18 @@ describe("driver's cancellation", () => {
     expect(await listStoredAlerts(server)).toMatchObject(alerts);
   });
 
+  it('alerts the operators when a queued Start follows it', async () => {
+    const server = await startTestServer();
+    const { driver, ride } = await createRide(server, 'driver_arrived');
+    await sendCommand(server, driver, ride, CANCEL_WITH_REASON);
+
+    await sendCommand(server, driver, ride, { type: 'start' });
+
+    expect(await listStoredAlerts(server)).toEqual([
+      { kind: 'cancelledBeforeQueuedStart', userId: driver.id },
+    ]);
+  });
+
   it.each([
     { waitMs: 299_999, httpStatus: 422 },
     { waitMs: 300_000, httpStatus: 200 },

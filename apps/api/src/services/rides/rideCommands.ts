@@ -60,11 +60,15 @@ async function buildDriverChange(
 }
 
 /** The passenger may be riding in the vehicle with no fare to pay, so an operator is told. */
-async function reportStartAfterCancellation(context: AppContext, ride: Ride): Promise<void> {
+async function reportStartAfterCancellation(
+  context: AppContext,
+  ride: Ride,
+  driverId: string,
+): Promise<void> {
   await insertAlert(context.pool, {
     kind: 'cancelledBeforeQueuedStart',
     rideId: ride.id,
-    userId: ride.passenger.id,
+    userId: ride.cancelledBy === 'passenger' ? ride.passenger.id : driverId,
     createdAtMs: context.clock.getNowMs(),
   });
   context.realtime.emitToOperators('operator:changed', { list: 'alerts' });
@@ -79,10 +83,12 @@ async function planCommand(
   if (command.type === 'cancel') return planCancellation(context, caller, ride, command);
 
   if (caller.role !== 'driver') throw new ForbiddenError();
-  if (command.type === 'start' && ride.cancelledBy === 'passenger') {
-    await reportStartAfterCancellation(context, ride);
+  if (ride.status === 'cancelled') {
+    if (command.type === 'start' && ride.startedAtMs === null) {
+      await reportStartAfterCancellation(context, ride, caller.userId);
+    }
+    throw new ConflictError('RIDE_CANCELLED');
   }
-  if (ride.status === 'cancelled') throw new ConflictError('RIDE_CANCELLED');
   if (caller.isSuspended && ride.startedAtMs === null) {
     throw new ForbiddenError('ACCOUNT_SUSPENDED');
   }

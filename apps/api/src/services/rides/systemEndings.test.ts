@@ -1,9 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { fetchRide, recordDrive, startSearch } from '../../../test/rideActions';
+import { suspendAccount } from '../../../test/accountFlows';
+import {
+  fetchRide,
+  listStoredAlerts,
+  recordDrive,
+  sendCommand,
+  startSearch,
+} from '../../../test/rideActions';
 import { createRide } from '../../../test/rideFactories';
 import { startTestServer } from '../../../test/testServer';
 import { createOperator } from '../../../test/userFactories';
-import { cancelRideForSuspension, finishRideByOperator } from './systemEndings';
+import {
+  cancelRideByOperator,
+  cancelRideForSuspension,
+  finishRideByOperator,
+} from './systemEndings';
 
 const reason = 'Celular do motorista quebrou';
 
@@ -19,6 +30,47 @@ describe('cancelRideForSuspension', () => {
     await cancelRideForSuspension(server.context, ride.id);
 
     expect((await fetchRide(passenger, ride.id)).status).toBe(status);
+  });
+});
+
+describe('a queued Start', () => {
+  it("alerts the operators after an operator's cancellation", async () => {
+    const server = await startTestServer();
+    const { id: operatorId } = await createOperator(server);
+    const { driver, ride } = await createRide(server, 'driver_arrived');
+    await cancelRideByOperator(server.context, { operatorId, rideId: ride.id, reason });
+
+    await sendCommand(server, driver, ride, { type: 'start' });
+
+    expect(await listStoredAlerts(server)).toEqual([
+      { kind: 'cancelledBeforeQueuedStart', userId: driver.id },
+    ]);
+  });
+
+  it.each(['passenger', 'driver'] as const)(
+    "alerts the operators after the %s's suspension",
+    async (role) => {
+      const server = await startTestServer();
+      const { ride, ...parties } = await createRide(server, 'driver_arrived');
+      await suspendAccount(await createOperator(server), parties[role].id);
+
+      await sendCommand(server, parties.driver, ride, { type: 'start' });
+
+      expect(await listStoredAlerts(server)).toEqual([
+        { kind: 'cancelledBeforeQueuedStart', userId: parties.driver.id },
+      ]);
+    },
+  );
+
+  it('raises no alert if the ride had started before its cancellation', async () => {
+    const server = await startTestServer();
+    const { id: operatorId } = await createOperator(server);
+    const { driver, ride } = await createRide(server, 'in_progress');
+    await cancelRideByOperator(server.context, { operatorId, rideId: ride.id, reason });
+
+    await sendCommand(server, driver, ride, { type: 'start' });
+
+    expect(await listStoredAlerts(server)).toEqual([]);
   });
 });
 

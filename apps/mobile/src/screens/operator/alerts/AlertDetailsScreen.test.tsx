@@ -115,6 +115,26 @@ it.each([{ kind: 'emergency' }, LOW_RATING, { kind: 'cancelledBeforeQueuedStart'
   },
 );
 
+it("does not attribute the system's cancellation to the driver", async () => {
+  const review = createRideReview({ status: 'cancelled', cancelledBy: 'system' });
+
+  await renderAlert({ kind: 'cancelledBeforeQueuedStart', raisedBy: 'driver' }, review);
+
+  expect(screen.getByText(/started a cancelled ride/)).toBeOnTheScreen();
+});
+
+it("shows a deleted party's new account before a suspension", async () => {
+  const review = createRideReview({ status: 'completed' }, { driverStatus: 'deleted' });
+  const { api } = await renderAlert(LOW_RATING, review);
+  api.setResponse('getAccount', { user: createDriver({ status: 'deleted' }), driverProfile: null });
+  api.setResponse('listLinkedAccounts', [{ user: createPassenger(), driverProfile: null }]);
+  await screen.findByText(/Account deleted/);
+
+  await pressButton('Suspend Carlos Souza');
+
+  expect(await screen.findByText('Same phone or CPF')).toBeOnTheScreen();
+});
+
 it('offers no action on an erased party', async () => {
   const passenger = { ...createRide().passenger, name: null };
 

@@ -68,6 +68,7 @@ export function Sheet({ minTopGap, footer, onHeightChange, onDragClose, children
         <FieldScrollView
           component={BottomSheetScrollView}
           contentStyle={styles.content}
+          hasFooter={Boolean(footer)}
           onContentLayout={handleContentLayout}
         >
           {children}

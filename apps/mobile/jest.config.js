@@ -27,4 +27,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // A screen's test file leaves about 200 MB of garbage, and V8 lets it accumulate beyond 1 GB. A
+  // worker of that size can take longer to exit than the 500 ms after which Jest kills it and warns.
+  workerIdleMemoryLimit: '400MB',
+};

@@ -49,6 +49,7 @@ async function submitField(input: HTMLInputElement, sendRequest: () => Promise<u
 
 function showStep(stepId: (typeof STEP_IDS)[number], focusedElement: HTMLElement): void {
   for (const id of STEP_IDS) getElement(id).hidden = id !== stepId;
+  getElement('introduction').hidden = stepId === 'done-step';
   focusedElement.focus();
 }
 

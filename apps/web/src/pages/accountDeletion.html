@@ -12,7 +12,7 @@
     <header><span class="wordmark">pertinho</span></header>
     <main>
       <h1 data-text="title">Excluir minha conta</h1>
-      <p class="introduction" data-text="introduction"></p>
+      <p id="introduction" class="introduction" data-text="introduction"></p>
       <noscript>Ative o JavaScript do navegador para excluir sua conta do Pertinho.</noscript>
 
       <fieldset id="controls">
@@ -24,7 +24,7 @@
               id="phone"
               type="tel"
               autocomplete="tel-national"
-              placeholder="(64) 99999-0000"
+              placeholder="(00) 00000-0000"
               aria-describedby="phone-error"
             />
           </div>

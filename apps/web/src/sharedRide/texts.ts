@@ -8,7 +8,7 @@ const portugueseTexts = {
     privacy: 'Privacidade',
     plate: 'Placa',
     coordinates: 'Posição para informar à polícia',
-    mapUnavailable: 'O mapa não abriu. Você ainda acompanha a corrida abaixo.',
+    mapUnavailable: 'O mapa não carregou. Você ainda pode acompanhar a corrida abaixo.',
     reload: 'Tentar de novo',
   },
   notices: {
@@ -59,7 +59,7 @@ const englishTexts: SharedRideTexts = {
     privacy: 'Privacy',
     plate: 'Plate',
     coordinates: 'Position to give the police',
-    mapUnavailable: 'The map did not open. You can still follow the ride below.',
+    mapUnavailable: 'The map did not load. You can still follow the ride below.',
     reload: 'Try again',
   },
   notices: {

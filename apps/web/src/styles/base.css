@@ -80,9 +80,10 @@ svg {
 }
 
 .wordmark {
+  color: var(--on-primary-container);
   font-size: 1.375rem;
   font-weight: 800;
-  letter-spacing: -0.04em;
+  letter-spacing: -0.02em;
 }
 
 .wordmark::after {

@@ -115,6 +115,10 @@ input[aria-invalid='true'] {
   font-size: 0.8125rem;
 }
 
+.field-error:not(:empty) {
+  margin-bottom: 8px;
+}
+
 #code {
   font-size: 1.375rem;
   letter-spacing: 0.4em;

@@ -38,12 +38,14 @@ it.each([
 });
 
 it.each([
-  [-500, 'há 0 s'],
-  [59_999, 'há 59 s'],
-  [60_000, 'há 1 min'],
-  [7_200_000, 'há 2 h'],
-  [86_400_000, 'há 1 dia'],
-  [259_200_000, 'há 3 dias'],
+  [-500, 'agora'],
+  [999, 'agora'],
+  [1000, 'há 1\u00A0s'],
+  [59_999, 'há 59\u00A0s'],
+  [60_000, 'há 1\u00A0min'],
+  [7_200_000, 'há 2\u00A0h'],
+  [86_400_000, 'há 1\u00A0dia'],
+  [259_200_000, 'há 3\u00A0dias'],
 ])('formats an age of %d ms as %s', (ageMs, expected) => {
   expect(formatAge(ageMs)).toBe(expected);
 });

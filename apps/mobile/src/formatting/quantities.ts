@@ -26,7 +26,7 @@ export function formatCountdown(remainingS: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-/** Returns `há 45 s`, `há 3 min`, `há 2 h` or `há 5 dias`. */
+/** Returns `agora`, `há 45 s`, `há 3 min`, `há 2 h` or `há 5 dias`. */
 export function formatAge(ageMs: number): string {
   const ageS = Math.max(0, Math.floor(ageMs / 1000));
   if (ageS < 60) return i18n.t('common.age.seconds', { count: ageS });

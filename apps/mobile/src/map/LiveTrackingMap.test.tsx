@@ -59,7 +59,7 @@ it('labels a lost vehicle with the age of its position', async () => {
   screen.rerender(<LiveTrackingMap {...props} connectionState="locationTimeout" />);
   advanceTime(15_000);
 
-  expect(map.labels.map(({ text }) => text)).toEqual(['Pickup', '45 s ago']);
+  expect(map.labels.map(({ text }) => text)).toEqual(['Pickup', '45\u00A0s ago']);
 });
 
 it('stops following the vehicle after a gesture', async () => {

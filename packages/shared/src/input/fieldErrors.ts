@@ -54,8 +54,8 @@ const FIELD_ERROR_MESSAGES = {
   PHOTO_MISSING: { 'pt-BR': 'Envie esta foto de novo.', en: 'Upload this photo again.' },
   AMOUNT_INVALID: { 'pt-BR': 'Digite um valor como 2,50.', en: 'Enter an amount like 2,50.' },
   AMOUNT_NOT_ROUNDED: {
-    'pt-BR': 'Use um múltiplo de R$ 0,10.',
-    en: 'Use a multiple of R$ 0,10.',
+    'pt-BR': 'Use um múltiplo de R$\u00A00,10.',
+    en: 'Use a multiple of R$\u00A00,10.',
   },
   AMOUNT_AMBIGUOUS: {
     'pt-BR': 'Use duas casas para os centavos, como 1,25 ou 1250,00.',

@@ -50,11 +50,12 @@ export const common: Translations['common'] = {
     unreachable: 'Cannot reach the server',
   },
   age: {
-    seconds: '{{count}} s ago',
-    minutes: '{{count}} min ago',
-    hours: '{{count}} h ago',
-    days_one: '{{count}} day ago',
-    days_other: '{{count}} days ago',
+    seconds_zero: 'just now',
+    seconds: '{{count}}\u00A0s ago',
+    minutes: '{{count}}\u00A0min ago',
+    hours: '{{count}}\u00A0h ago',
+    days_one: '{{count}}\u00A0day ago',
+    days_other: '{{count}}\u00A0days ago',
   },
   loadFailed: 'Could not load',
   crash: {

@@ -48,11 +48,12 @@ export const common = {
     unreachable: 'Sem conexão com o servidor',
   },
   age: {
-    seconds: 'há {{count}} s',
-    minutes: 'há {{count}} min',
-    hours: 'há {{count}} h',
-    days_one: 'há {{count}} dia',
-    days_other: 'há {{count}} dias',
+    seconds_zero: 'agora',
+    seconds: 'há {{count}}\u00A0s',
+    minutes: 'há {{count}}\u00A0min',
+    hours: 'há {{count}}\u00A0h',
+    days_one: 'há {{count}}\u00A0dia',
+    days_other: 'há {{count}}\u00A0dias',
   },
   loadFailed: 'Não foi possível carregar',
   crash: {

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../themes';
 import { AppText } from './AppText';
 
@@ -13,6 +13,10 @@ export function SegmentedFilter<Value extends string>({
   value,
   onChange,
 }: SegmentedFilterProps<Value>) {
+  const { fontScale } = useWindowDimensions();
+  // With larger text, three segments fit one row only if each count is under its label.
+  const isStacked = fontScale > 1 && options.length > 2;
+
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -25,6 +29,7 @@ export function SegmentedFilter<Value extends string>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              isStacked && styles.stacked,
               pressed && styles.pressed,
               isSelected && styles.selected,
             ]}
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.tiny,
     borderRadius: radii.control,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingVertical: spacing.tiny },
   pressed: { backgroundColor: colors.outline },
   selected: { backgroundColor: colors.surface },
 });

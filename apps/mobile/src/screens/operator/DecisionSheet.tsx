@@ -12,7 +12,8 @@ const SUBMIT_VARIANTS = {
 interface DecisionSheetProps {
   /** The key of the decision's texts. */
   decision: keyof typeof SUBMIT_VARIANTS;
-  textValues: { name?: string; fare?: string };
+  /** `context` selects the variant of a text with that suffix, where there is one. */
+  textValues: { name?: string; fare?: string; context?: 'deleted' };
   onSubmit: (reason: string) => Promise<unknown>;
   onClose: () => void;
 }
@@ -30,7 +31,7 @@ export function DecisionSheet({ decision, textValues, onSubmit, onClose }: Decis
         ...presetReasons.map((label) => ({ value: label, label })),
         { value: 'other', label: t('common.otherReason') },
       ]}
-      submitLabel={t(`operator.${decision}.submit`)}
+      submitLabel={t(`operator.${decision}.submit`, textValues)}
       submitVariant={SUBMIT_VARIANTS[decision]}
       onSubmit={({ text }) => onSubmit(text)}
       onClose={onClose}

@@ -12,7 +12,7 @@ export const operator: Translations['operator'] = {
     empty: {
       open: {
         title: 'No open alerts',
-        message: 'Emergencies, low ratings and cancellations after the start appear here at once.',
+        message: 'Emergencies, low ratings and mid-ride cancellations appear here as they happen.',
       },
       handled: { title: 'No handled alerts', message: 'Alerts marked as handled are kept here.' },
     },
@@ -24,7 +24,7 @@ export const operator: Translations['operator'] = {
     },
     summary: {
       emergency: '{{name}} asked for help',
-      lowRating: '{{name}} rated it {{stars}}',
+      lowRating: '{{name}} rated it {{stars}} out of 5',
       cancelledAfterStart: '{{name}} cancelled',
       cancelledBeforeQueuedStart: '{{name}} cancelled',
       startedCancelledRide: '{{name}} started a cancelled ride',
@@ -43,7 +43,7 @@ export const operator: Translations['operator'] = {
     handled: 'Handled',
     handledToast: 'Alert handled.',
     confirmTitle: 'Is everyone safe?',
-    confirmMessage: 'The emergency leaves the open alerts of every operator.',
+    confirmMessage: 'This closes the alert for every operator.',
   },
   rides: {
     count_zero: 'None right now',
@@ -110,6 +110,7 @@ export const operator: Translations['operator'] = {
     photoFailed: 'The photo could not be loaded.',
     cpf: 'CPF',
     licenceNumber: 'Licence number',
+    licenceNumberShort: 'No.',
     changed: 'This application changed during your review. Check it again.',
     approve: {
       action: 'Approve',
@@ -180,6 +181,8 @@ export const operator: Translations['operator'] = {
       title: 'Suspend {{name}}?',
       message:
         'The person loses access now and sees the reason. A ride that has not started is cancelled.',
+      message_deleted:
+        'This account is already deleted. A suspension blocks a new one with the same phone or CPF until the data is erased.',
       submit: 'Suspend account',
       done: 'Account suspended.',
       notice: 'Reason for the suspension',
@@ -192,9 +195,13 @@ export const operator: Translations['operator'] = {
     },
     reinstate: {
       title: 'Reinstate {{name}}?',
+      title_deleted: 'Lift the suspension?',
       message: 'The suspension ends now. The reason is recorded for operators only.',
+      message_deleted: 'The account stays deleted, but the person can register again.',
       submit: 'Reinstate account',
+      submit_deleted: 'Lift suspension',
       done: 'Account reinstated.',
+      done_deleted: 'Suspension lifted.',
       reasons: ['Review completed', 'Problem resolved', 'Suspended by mistake'],
     },
   },

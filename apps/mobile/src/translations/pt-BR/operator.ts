@@ -44,7 +44,7 @@ export const operator = {
     handled: 'Resolvido',
     handledToast: 'Alerta resolvido.',
     confirmTitle: 'Todos estão em segurança?',
-    confirmMessage: 'A emergência sai dos alertas abertos de todos os operadores.',
+    confirmMessage: 'O alerta será encerrado para todos os operadores.',
   },
   rides: {
     count_zero: 'Nenhuma no momento',
@@ -108,6 +108,7 @@ export const operator = {
     photoFailed: 'Não foi possível carregar a foto.',
     cpf: 'CPF',
     licenceNumber: 'Registro da CNH',
+    licenceNumberShort: 'CNH',
     changed: 'Este cadastro mudou enquanto você analisava. Confira os dados de novo.',
     approve: {
       action: 'Aprovar',
@@ -178,6 +179,8 @@ export const operator = {
       title: 'Suspender {{name}}?',
       message:
         'A pessoa perde o acesso agora e vê o motivo. Uma corrida que ainda não começou é cancelada.',
+      message_deleted:
+        'A conta já foi excluída. A suspensão impede um novo cadastro com o mesmo celular ou CPF até os dados serem apagados.',
       submit: 'Suspender conta',
       done: 'Conta suspensa.',
       notice: 'Motivo da suspensão',
@@ -190,9 +193,13 @@ export const operator = {
     },
     reinstate: {
       title: 'Reativar {{name}}?',
+      title_deleted: 'Retirar a suspensão?',
       message: 'A suspensão termina agora. O motivo fica registrado só para a central.',
+      message_deleted: 'A conta continua excluída, mas a pessoa pode se cadastrar de novo.',
       submit: 'Reativar conta',
+      submit_deleted: 'Retirar suspensão',
       done: 'Conta reativada.',
+      done_deleted: 'Suspensão retirada.',
       reasons: ['Análise concluída', 'Pendência resolvida', 'Suspensão por engano'],
     },
   },

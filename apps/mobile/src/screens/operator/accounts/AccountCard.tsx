@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { MonoStrip } from '../../../components/MonoStrip';
-import { AccountStatusPill } from './AccountStatusPill';
+import { AccountStatusPills } from './AccountStatusPills';
 
 export function AccountCard({ account: { user, driverProfile } }: { account: Account }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function AccountCard({ account: { user, driverProfile } }: { account: Acc
         trailing={<Icon name="chevron-right" size={20} color="inactive" />}
       />
       <MonoStrip items={[formatPhone(user.phone), driverProfile?.vehicle.plate]} />
-      <AccountStatusPill status={user.status} />
+      <AccountStatusPills user={user} />
     </Card>
   );
 }

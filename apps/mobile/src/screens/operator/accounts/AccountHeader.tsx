@@ -10,7 +10,7 @@ import { Row } from '../../../components/Row';
 import { formatCity } from '../../../formatting/names';
 import type { Tone } from '../../../themes';
 import { CallButton } from '../CallButton';
-import { AccountStatusPill } from './AccountStatusPill';
+import { AccountStatusPills } from './AccountStatusPills';
 
 const APPROVAL_TONES: Record<Approval, Tone> = {
   pending: 'warning',
@@ -37,7 +37,7 @@ export function AccountHeader({ account: { user, driverProfile } }: { account: A
         <CallButton name={user.name} phone={user.phone} />
       </Row>
       <Row gap={6} style={styles.pills}>
-        <AccountStatusPill status={user.status} />
+        <AccountStatusPills user={user} />
         {approval && (
           <Pill
             tone={APPROVAL_TONES[approval]}

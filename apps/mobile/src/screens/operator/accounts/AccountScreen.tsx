@@ -25,15 +25,14 @@ function AccountDetails({ account }: { account: Account }) {
   const { t } = useTranslation();
   const [selectedAction, setSelectedAction] = useState<SuspensionAction | null>(null);
   const { user, driverProfile } = account;
+  const isDeleted = user.status === 'deleted';
   // A deleted account keeps the status `deleted` through a suspension.
   const action = user.suspensionReason === null ? 'suspend' : 'reinstate';
 
   return (
     <>
       <AccountHeader account={account} />
-      {user.status === 'deleted' && (
-        <Notice tone="neutral" message={t('operator.accounts.deleted')} />
-      )}
+      {isDeleted && <Notice tone="neutral" message={t('operator.accounts.deleted')} />}
       {user.suspensionReason ? (
         <Notice
           tone="error"
@@ -59,7 +58,9 @@ function AccountDetails({ account }: { account: Account }) {
         <ListRow
           icon={action === 'suspend' ? 'account-cancel-outline' : 'account-check-outline'}
           tone={action === 'suspend' ? 'error' : 'success'}
-          title={t(`operator.accounts.${action}.submit`)}
+          title={t(`operator.accounts.${action}.submit`, {
+            context: isDeleted ? 'deleted' : undefined,
+          })}
           onPress={() => setSelectedAction(action)}
         />
       </Card>
@@ -67,6 +68,7 @@ function AccountDetails({ account }: { account: Account }) {
         <SuspensionSheet
           action={selectedAction}
           user={user}
+          isDeleted={isDeleted}
           onClose={() => setSelectedAction(null)}
         />
       )}

@@ -56,24 +56,22 @@ it("shows the server's refusal of a suspension", async () => {
   expect(await screen.findByRole('alert', { name: /last operator/ })).toBeOnTheScreen();
 });
 
-it.each(['suspended', 'deleted'] as const)(
-  'lifts the suspension of a %s account',
-  async (status) => {
-    const { api } = await renderSearch([
-      createAccount({ status, suspensionReason: 'Unpaid rides' }),
-    ]);
-    api.setResponse('reinstateAccount', createAccount());
-    await pressButton('Mariana Alves');
+it.each([
+  ['suspended', 'Reinstate account', 'Account reinstated.'],
+  ['deleted', 'Lift suspension', 'Suspension lifted.'],
+] as const)('lifts the suspension of a %s account', async (status, actionLabel, expectedToast) => {
+  const { api } = await renderSearch([createAccount({ status, suspensionReason: 'Unpaid rides' })]);
+  api.setResponse('reinstateAccount', createAccount());
+  await pressButton('Mariana Alves');
 
-    await pressButton('Reinstate account');
-    await submitReason('Problem resolved', 'Reinstate account');
+  await pressButton(actionLabel);
+  await submitReason('Problem resolved', actionLabel);
 
-    await screen.findByText('Account reinstated.');
-    expect(api.getCalls('reinstateAccount')).toMatchObject([
-      { body: { reason: 'Problem resolved' } },
-    ]);
-  },
-);
+  await screen.findByText(expectedToast);
+  expect(api.getCalls('reinstateAccount')).toMatchObject([
+    { body: { reason: 'Problem resolved' } },
+  ]);
+});
 
 it('shows a deleted account until it is erased', async () => {
   await renderSearch([createAccount({ status: 'deleted' })]);
@@ -82,6 +80,13 @@ it('shows a deleted account until it is erased', async () => {
 
   expect(await screen.findByRole('alert', { name: /until they are erased/ })).toBeOnTheScreen();
   expect(screen.getByText('(64) 99999-0000')).toBeOnTheScreen();
+});
+
+it('marks a listed account that is both deleted and suspended', async () => {
+  await renderSearch([createAccount({ status: 'deleted', suspensionReason: 'Unpaid rides' })]);
+
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  expect(screen.getByText('Suspended')).toBeOnTheScreen();
 });
 
 it("suspends the account that took a deleted account's phone", async () => {

@@ -9,11 +9,13 @@ export type SuspensionAction = 'suspend' | 'reinstate';
 interface SuspensionSheetProps {
   action: SuspensionAction;
   user: Pick<User, 'id' | 'name'>;
+  isDeleted?: boolean;
   onClose: () => void;
 }
 
-export function SuspensionSheet({ action, user, onClose }: SuspensionSheetProps) {
+export function SuspensionSheet({ action, user, isDeleted, onClose }: SuspensionSheetProps) {
   const { t } = useTranslation();
+  const context = isDeleted ? 'deleted' : undefined;
   const mutation = useApiMutation(apiRoutes[`${action}Account`], {
     invalidates: [
       apiRoutes.getAccount,
@@ -22,13 +24,13 @@ export function SuspensionSheet({ action, user, onClose }: SuspensionSheetProps)
       apiRoutes.listDrivers,
       apiRoutes.getRideReview,
     ],
-    onSuccess: () => showToast(t(`operator.accounts.${action}.done`)),
+    onSuccess: () => showToast(t(`operator.accounts.${action}.done`, { context })),
   });
 
   return (
     <DecisionSheet
       decision={`accounts.${action}`}
-      textValues={{ name: getFirstName(user.name) }}
+      textValues={{ name: getFirstName(user.name), context }}
       onSubmit={(reason) => mutation.mutateAsync({ params: { userId: user.id }, body: { reason } })}
       onClose={onClose}
     />

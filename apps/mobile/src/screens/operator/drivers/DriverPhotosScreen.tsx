@@ -14,7 +14,10 @@ export function DriverPhotosScreen({ navigation, route }: ScreenProps<'DriverPho
   const { vehicle } = profile;
   const detailsToCompare = {
     face: [name],
-    licence: [`${t('operator.drivers.cpf')} ${formatCpf(profile.cpf)}`, profile.licenceNumber],
+    licence: [
+      `${t('operator.drivers.cpf')} ${formatCpf(profile.cpf)}`,
+      `${t('operator.drivers.licenceNumberShort')}\u00A0${profile.licenceNumber}`,
+    ],
     vehicle: [vehicle.plate, formatVehicle(vehicle), vehicle.colour],
   };
 

@@ -16,7 +16,7 @@ import { SegmentedFilter } from '../../../components/SegmentedFilter';
 import { formatAge } from '../../../formatting/quantities';
 import { useApiList } from '../../../hooks/apiHooks';
 import { useAppClient } from '../../../hooks/AppClientContext';
-import { AccountStatusPill } from '../accounts/AccountStatusPill';
+import { AccountStatusPills } from '../accounts/AccountStatusPills';
 import { OperatorTopBar } from '../OperatorTopBar';
 import { VehicleRow } from './VehicleRow';
 
@@ -35,7 +35,7 @@ function ApplicationCard({ account: { user, driverProfile } }: { account: Accoun
         subtitle={[user.city?.name, t('operator.drivers.submittedAge', { age })].join(' · ')}
         trailing={<Icon name="chevron-right" size={20} color="inactive" />}
       />
-      <AccountStatusPill status={user.status} />
+      <AccountStatusPills user={user} />
       <Divider />
       <VehicleRow vehicle={driverProfile.vehicle} />
       {driverProfile.approval === 'rejected' && (

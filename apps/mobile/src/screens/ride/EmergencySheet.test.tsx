@@ -1,5 +1,10 @@
+import { movePosition } from '@pertinho/shared';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createRideSnapshot, createTrustedContact } from '../../../test/fixtures';
+import {
+  createRideSnapshot,
+  createTrackingUpdate,
+  createTrustedContact,
+} from '../../../test/fixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
 const contact = createTrustedContact();
@@ -40,7 +45,7 @@ it('says that an alert is only saved while there is no network', async () => {
   await pressButton('Call 190');
 
   expect(
-    await screen.findByText(/Alert saved. We will tell our team and your contact/),
+    await screen.findByText(/Alert saved. We will notify our team and your contact/),
   ).toBeOnTheScreen();
 });
 
@@ -52,6 +57,35 @@ it('offers an SMS with the plate and the position while there is no network', as
   expect(services.externalApps.smsDrafts).toEqual([
     { phones: [contact.phone], body: expect.stringMatching(/ABC1D23\n.*-17\.00900, -50\.00000/) },
   ]);
+});
+
+describe('the last location after the network drops', () => {
+  async function moveWhileOffline(distanceM: number) {
+    const tracking = createTrackingUpdate();
+    const { api, client, services } = await renderApp({
+      state: { snapshot: { ...createRideSnapshot(), tracking }, trustedContacts: [contact] },
+    });
+    const { lat, lng, ts } = tracking;
+    api.setResponse('reverseGeocode', { lat, lng, label: 'Rua das Flores', detail: '' });
+    await pressButton('Emergency');
+    await screen.findByText(/Last location: Rua das Flores/);
+
+    services.network.setOnline(false);
+    client.store.setState({ lastSample: { ...movePosition(tracking, distanceM, 0), ts: ts + 1 } });
+    await screen.findByRole('button', { name: 'Tell contacts by SMS' });
+  }
+
+  it('keeps an address that is still nearby', async () => {
+    await moveWhileOffline(10);
+
+    expect(screen.getByText(/Last location: Rua das Flores/)).toBeOnTheScreen();
+  });
+
+  it('replaces a distant address with coordinates', async () => {
+    await moveWhileOffline(200);
+
+    expect(screen.getByText(/Last location: -17\.007\d\d, -50\.00000/)).toBeOnTheScreen();
+  });
 });
 
 it('sends the alert without a call', async () => {

@@ -10,7 +10,8 @@ export const ride: Translations['ride'] = {
   cancel: {
     title: 'Cancel the ride?',
     message: 'There is no cancellation fee.',
-    messageAfterStart: 'The ride has started. It will not be charged, and our team will be told.',
+    messageAfterStart:
+      'The ride has started. It will not be charged, and our team will be notified.',
     noShowWait: 'You can report a no-show in {{countdown}}.',
     submit: 'Cancel ride',
     keep: 'Keep ride',
@@ -60,8 +61,8 @@ export const ride: Translations['ride'] = {
     recipients_zero: 'our team',
     recipients_one: 'our team and your contact',
     recipients_other: 'our team and your {{count}} contacts',
-    queued: 'Alert saved. We will tell {{recipients}} as soon as you are back online.',
-    sending: 'Alert saved. Telling {{recipients}}…',
+    queued: 'Alert saved. We will notify {{recipients}} as soon as you are back online.',
+    sending: 'Alert saved. Notifying {{recipients}}…',
     delivered: 'Alert sent to {{recipients}}.',
     linkActive: 'Your position is shared until {{time}}.',
     stopLink: 'Stop sharing',

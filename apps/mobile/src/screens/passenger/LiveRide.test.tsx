@@ -24,6 +24,14 @@ describe('the status banner', () => {
     expect(screen.getByText(/^1\.0 km · arrives at \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
+  it('shows the time of arrival when the ETA has no route', async () => {
+    const snapshot = { ...createRideSnapshot(), route: null, tracking: createTrackingUpdate() };
+
+    await renderApp({ state: { snapshot } });
+
+    expect(await screen.findByText(/^Arrives around \d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
   it('marks the ETA as approximate with weak GPS', async () => {
     await renderRide({ update: { accuracyM: 90 } });
 

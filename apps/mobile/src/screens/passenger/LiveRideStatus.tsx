@@ -8,9 +8,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { formatTime } from '../../formatting/dates';
 import { formatPartyName } from '../../formatting/names';
-import { formatAge, formatDistance } from '../../formatting/quantities';
+import { formatDistance } from '../../formatting/quantities';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useNowMs } from '../../hooks/useNowMs';
 import { useUserCity } from '../../hooks/useUserCity';
 import { EtaTile } from '../ride/EtaTile';
 import { useRideProgress } from '../ride/useRideProgress';
@@ -24,7 +23,6 @@ export function LiveRideStatus({
 }: RideSnapshot & { connectionState: ConnectionState }) {
   const { t } = useTranslation();
   const { timeZone } = useUserCity();
-  const nowMs = useNowMs();
   const { minutes, arrivalAtMs, remainingM, fraction } = useRideProgress({
     route,
     tracking,
@@ -42,12 +40,14 @@ export function LiveRideStatus({
   function getDetail(): string {
     if (isLost && !tracking) return t('passenger.live.noPosition');
     if (isLost && tracking) {
-      return t('passenger.live.lastPosition', { age: formatAge(nowMs - tracking.ts) });
+      return t('passenger.live.lastPosition', { time: formatTime(tracking.ts, timeZone) });
     }
     if (hasArrived) return t('passenger.live.checkPlate');
-    if (arrivalAtMs === null || remainingM === null) return t('passenger.live.locating');
+    if (arrivalAtMs === null) return t('passenger.live.locating');
 
     const time = formatTime(arrivalAtMs, timeZone);
+    if (remainingM === null) return t('passenger.live.arrivalWithoutRoute', { time });
+
     const arrival = t(`passenger.live.${isApproximate ? 'approximateArrival' : 'arrival'}`, {
       time,
     });

@@ -7,7 +7,7 @@ import {
 } from '@pertinho/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { MapSheet } from '../../components/MapSheet';
@@ -36,6 +36,7 @@ export function QuoteSheet({
   onHeightChange,
 }: QuoteSheetProps) {
   const { t } = useTranslation();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const lastRide = useAppState((state) => state.snapshot?.ride);
   const [category, setCategory] = useState(lastRide?.category ?? 'car');
   const [paymentMethod, setPaymentMethod] = useState(lastRide?.paymentMethod ?? 'pix');
@@ -61,7 +62,8 @@ export function QuoteSheet({
   const paymentOptions = paymentMethodSchema.options.map((value) => ({
     value,
     label: t(`common.paymentMethod.${value}`),
-    icon: PAYMENT_METHOD_ICONS[value],
+    // With icons, large labels wrap to a second row, which covers the categories.
+    icon: hasLargeText ? undefined : PAYMENT_METHOD_ICONS[value],
   }));
 
   const footer = selectedOption && (
@@ -82,7 +84,10 @@ export function QuoteSheet({
         onPress={() => onRequest(quote.id, selectedOption.category, paymentMethod)}
       />
       <AppText variant="caption" color="onSurfaceVariant" align="center">
-        {t('passenger.quote.maxFare', { amount: formatCents(selectedOption.maxFareCents) })}
+        {t('passenger.quote.maxFare', {
+          estimate: formatCents(selectedOption.estimatedFareCents),
+          amount: formatCents(selectedOption.maxFareCents),
+        })}
       </AppText>
     </>
   );

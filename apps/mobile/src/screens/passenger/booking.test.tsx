@@ -108,7 +108,7 @@ describe('the quote', () => {
 
     await pressControl('radio', /Moto/);
 
-    expect(await screen.findByText(/You pay at most R\$\s7,50/)).toBeOnTheScreen();
+    expect(await screen.findByText(/R\$\s6,00\. You pay at most R\$\s7,50/)).toBeOnTheScreen();
   });
 
   it('says which category has no driver nearby', async () => {

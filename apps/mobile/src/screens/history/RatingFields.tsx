@@ -36,6 +36,7 @@ export function RatingFields({ ride, rating }: { ride: Ride; rating: RatingForm 
         value={rating.stars}
         onChange={(stars) => rating.form.setValue('stars', stars)}
       />
+      {isDisconnected && <Notice icon="wifi-off" message={t('history.rating.offline')} />}
       <TextField
         form={rating.form}
         name="comment"
@@ -45,7 +46,6 @@ export function RatingFields({ ride, rating }: { ride: Ride; rating: RatingForm 
         multiline
         maxLength={MAX_COMMENT_LENGTH}
       />
-      {isDisconnected && <Notice icon="wifi-off" message={t('history.rating.offline')} />}
     </Card>
   );
 }

@@ -36,6 +36,12 @@ it('says who cancelled the ride', async () => {
   expect(screen.getByRole('alert', { name: 'The driver cancelled the ride' })).toBeOnTheScreen();
 });
 
+it('shows the category and the payment method of a cancelled ride', async () => {
+  await renderDetails({ status: 'cancelled', category: 'car', paymentMethod: 'cash' });
+
+  expect(screen.getByText(/ · Car · Cash$/)).toBeOnTheScreen();
+});
+
 it("shows the user's own comment", async () => {
   await renderDetails({}, { stars: 4, comment: 'Careful driver' });
 

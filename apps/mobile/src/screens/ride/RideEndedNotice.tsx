@@ -27,7 +27,7 @@ export function RideEndedNotice({ ride }: { ride: Ride }) {
     <Notice
       icon="close-circle-outline"
       title={t(`ride.ended.${ride.cancelledBy === role ? 'own' : ride.cancelledBy}`)}
-      message={`${reasonText} ${t('ride.ended.noCharge')}`.trim()}
+      message={`${reasonText}\n${t('ride.ended.noCharge')}`.trim()}
     />
   );
 }

@@ -35,7 +35,7 @@ export const history: Translations['history'] = {
   summary: {
     completed: 'Ride completed',
     payDriver: 'Pay the driver directly',
-    estimateHint: 'This is the estimate. The final fare appears once the ride is sent.',
+    estimateHint: 'This is the estimate. The final fare appears once you are connected.',
   },
   rating: {
     rate: 'Rate',

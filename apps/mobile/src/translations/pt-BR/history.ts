@@ -33,7 +33,7 @@ export const history = {
   summary: {
     completed: 'Corrida concluída',
     payDriver: 'Pague direto ao motorista',
-    estimateHint: 'Valor estimado. O valor final aparece assim que a corrida for enviada.',
+    estimateHint: 'Valor estimado. O valor final aparece assim que houver conexão.',
   },
   rating: {
     rate: 'Avaliar',

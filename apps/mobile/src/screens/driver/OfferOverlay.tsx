@@ -19,7 +19,9 @@ import { OfferHeader } from './OfferHeader';
 import { useIsInputLocked } from './useIsInputLocked';
 
 function formatLeg(distanceM: number, durationS: number) {
-  return { distance: formatDistance(distanceM), duration: formatDuration(durationS) };
+  // The duration ends the line, where large text would wrap between the figure and its unit.
+  const duration = formatDuration(durationS).replaceAll(' ', '\u00A0');
+  return { distance: formatDistance(distanceM), duration };
 }
 
 function OfferRouteCard({ offer }: { offer: Offer }) {

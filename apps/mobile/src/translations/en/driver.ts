@@ -13,7 +13,7 @@ export const driver: Translations['driver'] = {
     },
     vehicle: {
       title: 'Your vehicle',
-      description: 'This is how passengers recognise you on the street.',
+      description: 'This is how passengers recognise you.',
     },
     photos: {
       title: 'Your photos',
@@ -49,7 +49,7 @@ export const driver: Translations['driver'] = {
     },
     rejected: {
       title: 'Application not approved',
-      message: 'Correct what is described below and send it again.',
+      message: 'Correct the problem and resubmit.',
       reason: 'What to correct',
       action: 'Correct and resubmit',
     },
@@ -82,10 +82,10 @@ export const driver: Translations['driver'] = {
   delivery: {
     delivering: 'Sending your position',
     interrupted: 'Position not sent',
-    noNetworkOnRide: 'Carry on with the ride. We send everything when the connection returns.',
+    noNetworkOnRide: 'Carry on with the ride. It will sync when you are back online.',
     noNetwork: {
       title: 'No connection',
-      message: 'You get requests again when the connection returns.',
+      message: 'Requests will resume when the connection returns.',
       action: 'Reconnect',
     },
     gpsOff: {
@@ -152,8 +152,7 @@ export const driver: Translations['driver'] = {
     },
     estimate: 'This is the estimate. With no connection, collect this amount.',
     calculating: 'This is the estimate. Calculating the final fare…',
-    endedByOthers:
-      'The passenger or an operator ended the ride. Collect the fare for the distance driven.',
+    endedByOthers: 'The passenger or an operator ended the ride. Collect the amount below.',
     received: 'Payment received',
     notPaid: 'Not paid',
     notPaidTitle: 'Close without payment?',

@@ -63,7 +63,7 @@ export const driver = {
       offline: 'Fique online para receber corridas',
       connecting: 'Ativando sua localização',
       online: 'Aguardando corridas',
-      interrupted: 'Sua posição não está chegando',
+      interrupted: 'Sua posição não foi enviada',
       unapproved: 'Aguardando aprovação',
     },
     offersExpired:
@@ -83,7 +83,7 @@ export const driver = {
     noNetworkOnRide: 'Pode seguir com a corrida. Enviamos tudo quando a internet voltar.',
     noNetwork: {
       title: 'Sem conexão',
-      message: 'Você volta a receber corridas quando a internet voltar.',
+      message: 'Sem internet, você não recebe corridas.',
       action: 'Tentar conectar',
     },
     gpsOff: {
@@ -93,7 +93,7 @@ export const driver = {
     },
     permissionDenied: {
       title: 'Localização bloqueada',
-      message: 'Sem sua localização, não dá para ficar online.',
+      message: 'Sem ela, não dá para ficar online.',
       action: 'Permitir localização',
     },
     permissionApproximate: {
@@ -150,8 +150,7 @@ export const driver = {
     },
     estimate: 'Valor estimado. Sem internet, pode cobrar este valor.',
     calculating: 'Valor estimado. Calculando o valor final…',
-    endedByOthers:
-      'A corrida foi encerrada pelo passageiro ou pela central. Cobre o trecho percorrido.',
+    endedByOthers: 'A corrida foi encerrada pelo passageiro ou pela central. Cobre o valor abaixo.',
     received: 'Pagamento recebido',
     notPaid: 'Não recebi',
     notPaidTitle: 'Encerrar sem pagamento?',

@@ -96,8 +96,14 @@ export function PhotoTile({ field }: { field: PhotoField }) {
         <View style={styles.preview}>
           <Icon name={PHOTO_ICONS[kind]} size={38} color="onPrimaryContainer" />
           {source && (
-            // A document must not stay in the disk cache after its owner signs out.
-            <Image source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+            <Image
+              source={source}
+              // A document must not stay in the disk cache after its owner signs out.
+              cachePolicy="memory"
+              // The driver checks here that the whole licence or vehicle is in the photo.
+              contentFit={kind === 'face' ? 'cover' : 'contain'}
+              style={StyleSheet.absoluteFill}
+            />
           )}
         </View>
         <View style={styles.text}>

@@ -44,6 +44,10 @@ test("passenger's summary and history", async ({ openApp, server, rideScript, t 
 
   await app.getText(t('history.details.chatHint')).scrollIntoViewIfNeeded();
   await app.captureScreen('history-details-end');
+
+  await app.getText(t('history.details.chatHint')).click();
+  await app.expectText(t('ride.chat.emptyAfterRide'));
+  await app.captureScreen('chat-read-only');
 });
 
 test("driver's history", async ({ openApp, server, rideScript, t }) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LOCATION_TIMEOUT_MS, apiRoutes } from '@pertinho/shared';
+import { expect } from '@playwright/test';
 import {
   createAcceptedRide,
   sendRideCommand,
@@ -46,6 +47,12 @@ test('the stages and actions of a ride', async ({ openApp, rideScript, t }) => {
   });
   await app.expectText(text);
   await app.captureScreen('chat');
+  await app.updateSettings({ isNetworkCut: true });
+  await app.fillField(t('ride.chat.field'), 'Estou de camiseta azul.');
+  await app.pressButton(t('ride.chat.send'));
+  await app.expectText(t('ride.chat.status.pending'));
+  await app.captureScreen('chat-offline');
+  await app.updateSettings({ isNetworkCut: false });
   await app.pressButton(t('common.back'));
 
   await uploadPosition(driver, pickup);
@@ -60,11 +67,15 @@ test('the stages and actions of a ride', async ({ openApp, rideScript, t }) => {
   await app.pressButton(t('passenger.live.share'));
   await uploadRoutePosition(driver, 60);
   await app.captureScreen('live-in-progress');
+  await app.pressButton(t('passenger.live.end'));
+  await app.captureScreen('live-end');
+  await app.pressButton(t('ride.cancel.keep'));
   await app.pressButton(t('passenger.live.share'));
   await app.captureScreen('live-sharing');
 
   await sendRideCommand(driver, rideId, { type: 'cancel', reason: 'vehicleProblem' });
   await app.expectText(t('ride.ended.driver'));
+  await expect(app.getControl('button', t('passenger.unserved.requestAgain'))).toBeEnabled();
   await app.captureScreen('live-driver-cancelled');
 });
 

@@ -1,4 +1,5 @@
 import { SEARCH_TIMEOUT_MS, movePosition } from '@pertinho/shared';
+import { expect } from '@playwright/test';
 import { seedApprovedDriver } from '../../dev/seed/accountSeed';
 import { SIMULATED_DRIVERS } from '../../dev/seed/samplePeople';
 import { createPaidRide, requestRide, setDriverOnline } from '../../dev/seed/scriptedRide';
@@ -21,12 +22,13 @@ test('booking a ride', async ({ openApp, server, operator, rideScript, landmarks
 
   await app.pressButton(t('passenger.home.whereTo'));
   await app.captureScreen('passenger-search');
-  await app.fillField(t('common.destination'), 'xyzxyz');
-  await app.expectText(t('passenger.search.emptyTitle'));
-  await app.captureScreen('passenger-search-empty');
   await app.pressButton(t('passenger.search.chooseOnMap'));
   await app.captureScreen('passenger-pin');
   await app.pressButton(t('common.back'));
+  await app.getControl('textbox', t('common.destination')).click();
+  await app.fillField(t('common.destination'), 'xyzxyz');
+  await app.expectText(t('passenger.search.emptyTitle'));
+  await app.captureScreen('passenger-search-empty');
   await app.fillField(t('common.destination'), 'municipal');
   await app.expectText(landmarks.hospital.label);
   await app.captureScreen('passenger-search-results');
@@ -41,6 +43,15 @@ test('booking a ride', async ({ openApp, server, operator, rideScript, landmarks
   await app.pressButton(t('passenger.quote.request', { category: t('common.category.car') }));
   await app.expectText(t('passenger.searching.title'));
   await app.captureScreen('passenger-searching');
+
+  await app.updateSettings({ isNetworkCut: true });
+  await app.pressButton(t('common.cancel'));
+  await app.expectText(t('passenger.home.cancellationQueued'));
+  await app.captureScreen('passenger-home-offline');
+  await app.pressButton(t('passenger.home.whereTo'));
+  await app.fillField(t('common.destination'), 'escola');
+  await app.expectText(t('common.loadFailed'));
+  await app.captureScreen('passenger-search-offline');
 });
 
 test('booking with no usable location', async ({ openApp, server, passenger, t }) => {
@@ -71,5 +82,6 @@ test('a search that finds no driver', async ({ openApp, server, rideScript, t })
     new Date(Date.now() - SEARCH_TIMEOUT_MS),
   ]);
   await app.expectText(t('passenger.unserved.noDriver'));
+  await expect(app.getControl('button', t('passenger.unserved.requestAgain'))).toBeEnabled();
   await app.captureScreen('passenger-no-driver');
 });

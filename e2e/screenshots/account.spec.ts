@@ -24,6 +24,10 @@ test('profile', async ({ openApp, passenger, t }) => {
   await app.captureScreen('account-city');
   await app.pressButton(t('common.close'));
 
+  await app.pressButton(t('account.signOut.action'));
+  await app.captureScreen('account-sign-out');
+  await app.pressButton(t('common.cancel'));
+
   await app.pressButton(t('account.deletion.action'));
   await app.captureScreen('account-deletion');
   await app.pressButton(t('common.cancel'));
@@ -79,6 +83,35 @@ test('trusted contacts', async ({ openApp, passenger, t }) => {
   await app.expectText(t('account.contacts.saved'));
   await app.page.getByRole('alert').waitFor({ state: 'hidden' });
   await app.captureScreen('account-contacts');
+
+  await app.pressButton(t('account.contacts.deleteNamed', { name: LONG_NAME }));
+  await app.captureScreen('account-contact-deletion');
+});
+
+test('trusted contacts at the limit', async ({ openApp, passenger, t }) => {
+  for (const [index, name] of ['Paulo Lima', 'Mãe', 'Renata Alves'].entries()) {
+    await passenger.callRoute(apiRoutes.addTrustedContact, {
+      body: { name, phone: `+556498888111${index}` },
+    });
+  }
+
+  const app = await openApp(passenger);
+  await app.pressButton(t('common.menu'));
+  await app.pressButton(t('common.drawer.trustedContacts'));
+  await app.expectText(t('account.contacts.limitReached'));
+  await app.captureScreen('account-contacts-limit');
+});
+
+test('render error', async ({ openApp, operator, t }) => {
+  const app = await openApp(operator);
+  // The screen expects an array, so it throws while it renders this response.
+  await app.page.route('**/fare-rules', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await app.pressButton(t('common.menu'));
+  await app.pressButton(t('common.drawer.fares'));
+  await app.expectText(t('common.crash.title'));
+  await app.captureScreen('account-render-error');
 });
 
 test('suspension', async ({ openApp, passenger, operator, t }) => {

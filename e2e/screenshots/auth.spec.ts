@@ -1,3 +1,4 @@
+import { apiRoutes } from '@pertinho/shared';
 import { openSession } from '../../dev/seed/apiSession';
 import { test } from '../support/fixtures';
 
@@ -29,6 +30,43 @@ test('phone and code', async ({ openApp, server, t }) => {
   await app.fillField(t('auth.code.label'), code);
   await app.expectText(t('auth.role.title'));
   await app.captureScreen('auth-role');
+});
+
+test('locked number', async ({ openApp, server, t }) => {
+  const app = await openApp();
+  await app.fillField(t('account.phone'), NEW_PHONE);
+  await app.pressButton(t('auth.phone.submit'));
+  await app.expectText(t('auth.code.title'));
+
+  const incorrectCode = server.smsGateway.getLastCode(NEW_PHONE) === '000000' ? '111111' : '000000';
+  for (const count of [4, 3, 2, 1]) {
+    await app.fillField(t('auth.code.label'), incorrectCode);
+    await app.expectText(t('auth.code.remainingAttempts', { count }));
+  }
+  await app.fillField(t('auth.code.label'), incorrectCode);
+  await app.captureScreen('auth-code-locked');
+});
+
+test('revoked session', async ({ openApp, passenger, t }) => {
+  await passenger.callRoute(apiRoutes.signOut);
+
+  const app = await openApp(passenger);
+  await app.expectText(t('auth.phone.sessionRevoked'));
+  await app.captureScreen('auth-session-revoked');
+});
+
+test('start without network or saved state', async ({ openApp, operator, t }) => {
+  const app = await openApp(operator);
+  await app.expectText(t('operator.alerts.empty.open.title'));
+  await app.updateSettings({ isNetworkCut: true });
+  await app.page.addInitScript(() => {
+    const retainedKeys = ['pertinho.tokens', 'preview.settings'];
+    const stateKeys = Object.keys(sessionStorage).filter((key) => !retainedKeys.includes(key));
+    for (const key of stateKeys) sessionStorage.removeItem(key);
+  });
+  await app.page.reload();
+  await app.expectText(t('common.retry'));
+  await app.captureScreen('auth-startup-offline');
 });
 
 test('city suggestion', async ({ openApp, server, t }) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes, type Position } from '@pertinho/shared';
+import { expect } from '@playwright/test';
 import { seedApprovedDriver, seedPendingDriver, seedUser } from '../../dev/seed/accountSeed';
 import type { ApiSession } from '../../dev/seed/apiSession';
 import {
@@ -65,6 +66,25 @@ test("operator's alerts", async ({ openApp, server, operator, rideScript, t }) =
   await app.getControl('tab', t('operator.alerts.state.handled')).click();
   await app.expectText(t('operator.alerts.kind.cancelledAfterStart'));
   await app.captureScreen('operator-alerts-handled');
+});
+
+test("operator's suspicious cancellation", async ({ openApp, operator, rideScript, t }) => {
+  const { passenger, driver } = rideScript;
+  const { id: rideId } = await createAcceptedRide(rideScript);
+  await sendRideCommand(driver, rideId, { type: 'arrive' });
+  await sendRideCommand(passenger, rideId, { type: 'cancel', reason: 'other' });
+  await expect(sendRideCommand(driver, rideId, { type: 'start' })).rejects.toThrow(
+    'RIDE_CANCELLED',
+  );
+
+  const app = await openApp(operator);
+  await app.getText(t('operator.alerts.kind.cancelledBeforeQueuedStart')).click();
+  await app.expectText(t('operator.alerts.queuedStart'));
+  await app.captureScreen('operator-alert-queued-start');
+
+  await app.pressButton(t('operator.accounts.suspend.named', { name: 'Mariana Alves' }));
+  await app.getControl('radio', t('common.otherReason')).click();
+  await app.captureScreen('operator-alert-other-reason');
 });
 
 test("operator's emergency", async ({ openApp, operator, rideScript, landmarks, t }) => {
@@ -192,6 +212,7 @@ test("operator's fares", async ({ openApp, server, operator, t }) => {
   await waitForToast(app, t('operator.fares.saved'));
 
   await app.getText(t('account.city.change')).click();
+  await app.captureScreen('operator-fares-city');
   await app.getControl('radio', /Vista Alegre/).click();
   await app.expectText(t('operator.fares.missingHint'));
   await app.captureScreen('operator-fares-new-city');
@@ -232,6 +253,32 @@ test("operator's accounts", async ({ openApp, operator, rideScript, t }) => {
   await app.getText('Mariana').click();
   await app.expectText(t('operator.accounts.deleted'));
   await app.captureScreen('operator-account-deleted');
+  await app.pressButton(t('operator.accounts.reinstate.submit_deleted'));
+  await app.captureScreen('operator-account-deleted-reinstatement');
+});
+
+test("operator's linked accounts", async ({ openApp, server, operator, rideScript, t }) => {
+  // A recent ride delays the erasure of the deleted account.
+  await createPaidRide(server, rideScript);
+  await rideScript.driver.callRoute(apiRoutes.deleteAccount);
+  await seedPendingDriver(server, { ...APPLICANT_DRIVER, phone: rideScript.driver.phone });
+
+  const app = await openApp(operator);
+  await app.getText(t('operator.overview.pendingDrivers')).click();
+  await app.getText(APPLICANT_DRIVER.name).click();
+  await app.expectText(t('operator.accounts.linked'));
+  await app.captureScreen('operator-account-linked');
+
+  await app.getText('Carlos Souza').click();
+  await app.expectText(t('operator.accounts.deleted'));
+  await app.captureScreen('operator-account-linked-deleted');
+  await app.pressButton(t('operator.accounts.suspend.submit'));
+  await app.captureScreen('operator-account-deleted-suspension');
+  await app.page.getByRole('radio').first().click();
+  await app.pressButton(t('operator.accounts.suspend.submit'));
+  await waitForToast(app, t('operator.accounts.suspend.done'));
+  await app.pressButton(t('common.back'));
+  await app.captureScreen('operator-account-linked-suspended');
 });
 
 test('operator without notifications or network', async ({ openApp, operator, t }) => {

@@ -91,6 +91,8 @@ test('the privacy notice', async ({ page, server }) => {
 });
 
 test('the deletion page', async ({ page, server, passenger }) => {
+  await page.goto(server.url + PAGE_PATHS.accountDeletion);
+  await captureScreen(page, 'deletion');
   await requestDeletionCode(page, server.url, '6432220000');
   await captureScreen(page, 'deletion-wrong-phone');
   await requestDeletionCode(page, server.url, passenger.phone);

@@ -25,9 +25,10 @@ test('booking a ride', async ({ openApp, server, operator, rideScript, landmarks
   await app.pressButton(t('passenger.search.chooseOnMap'));
   await app.captureScreen('passenger-pin');
   await app.pressButton(t('common.back'));
-  await app.getControl('textbox', t('common.destination')).click();
   await app.fillField(t('common.destination'), 'xyzxyz');
   await app.expectText(t('passenger.search.emptyTitle'));
+  // The field selects its text on focus, which the browser can apply after the fill.
+  await app.page.keyboard.press('End');
   await app.captureScreen('passenger-search-empty');
   await app.fillField(t('common.destination'), 'municipal');
   await app.expectText(landmarks.hospital.label);

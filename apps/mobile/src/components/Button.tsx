@@ -42,7 +42,7 @@ const APPEARANCES: Record<ButtonVariant, ButtonAppearance> = {
 };
 
 const SIZES = {
-  small: { minHeight: sizes.minPressable, radius: radii.control, text: 'label', iconSize: 18 },
+  small: { minHeight: sizes.minTouchTarget, radius: radii.control, text: 'label', iconSize: 18 },
   regular: { minHeight: sizes.button, radius: radii.button, text: 'title', iconSize: 22 },
   large: { minHeight: sizes.rideButton, radius: radii.button, text: 'titleLarge', iconSize: 22 },
   huge: { minHeight: 86, radius: radii.card, text: 'heading', iconSize: 30 },

@@ -54,8 +54,8 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.minPressable,
-    height: sizes.minPressable,
+    width: sizes.minTouchTarget,
+    height: sizes.minTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

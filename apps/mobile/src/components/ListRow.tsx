@@ -72,7 +72,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.minPressable,
+    minHeight: sizes.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     minWidth: 92,
-    minHeight: sizes.minPressable,
+    minHeight: sizes.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minHeight: sizes.minPressable,
+    minHeight: sizes.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

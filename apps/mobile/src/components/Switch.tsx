@@ -31,7 +31,7 @@ export function Switch({ label, value, onChange, isDisabled = false }: SwitchPro
       aria-label={label}
       aria-checked={value}
       disabled={isDisabled || isRunning}
-      hitSlop={(sizes.minPressable - TRACK_HEIGHT) / 2}
+      hitSlop={(sizes.minTouchTarget - TRACK_HEIGHT) / 2}
       onPress={runAction}
       style={({ pressed }) => [
         styles.track,

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Wordmark } from './Wordmark';
 
-const VERTICAL_PADDING = (sizes.topBar - sizes.minPressable) / 2;
+const VERTICAL_PADDING = (sizes.topBar - sizes.minTouchTarget) / 2;
 
 const LEADING_ICONS = { back: 'chevron-left', close: 'close', menu: 'menu' } as const;
 
@@ -95,6 +95,10 @@ const styles = StyleSheet.create({
     paddingBottom: VERTICAL_PADDING,
   },
   floating: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
-  side: { minWidth: sizes.minPressable, minHeight: sizes.minPressable, justifyContent: 'center' },
+  side: {
+    minWidth: sizes.minTouchTarget,
+    minHeight: sizes.minTouchTarget,
+    justifyContent: 'center',
+  },
   center: { flex: 1, alignItems: 'center' },
 });

@@ -10,7 +10,7 @@ export const radii = {
 } as const;
 
 export const sizes = {
-  minPressable: 44,
+  minTouchTarget: 44,
   input: 52,
   button: 56,
   rideButton: 64,

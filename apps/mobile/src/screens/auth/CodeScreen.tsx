@@ -100,7 +100,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
 
 const styles = StyleSheet.create({
   phone: {
-    minHeight: sizes.minPressable,
+    minHeight: sizes.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   emergencyText: { gap: spacing.tiny },
   callToAction: {
-    minHeight: sizes.minPressable,
+    minHeight: sizes.minTouchTarget,
     paddingHorizontal: spacing.card,
     borderRadius: radii.control,
     backgroundColor: colors.surface,

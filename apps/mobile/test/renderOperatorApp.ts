@@ -44,6 +44,7 @@ function serveOperatorData(api: InMemoryApi, data: OperatorData): void {
     'getAlert',
     ({ params }) => data.alerts.find(({ id }) => id === params.alertId) ?? NOT_FOUND,
   );
+  api.setResponse('listLinkedAccounts', []);
   api.setHandler(
     'getAccount',
     ({ params }) => data.accounts.find(({ user }) => user.id === params.userId) ?? NOT_FOUND,

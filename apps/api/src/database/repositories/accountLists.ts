@@ -70,10 +70,13 @@ export async function listLinkedUserIds(
   limit: number,
 ): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>(
-    `SELECT id FROM users WHERE id <> $1 AND name IS NOT NULL AND id = ANY (ARRAY(
-       SELECT id FROM users WHERE phone = (SELECT phone FROM users WHERE id = $1)
-       UNION SELECT user_id FROM driver_profiles
-         WHERE cpf = (SELECT cpf FROM driver_profiles WHERE user_id = $1)))
+    // Each condition on status selects one of the two partial indexes on phone.
+    `WITH account AS (
+       SELECT phone, cpf FROM users LEFT JOIN driver_profiles ON user_id = id WHERE id = $1)
+     SELECT id FROM users WHERE id <> $1 AND name IS NOT NULL AND id = ANY (ARRAY(
+       SELECT id FROM users WHERE phone = (SELECT phone FROM account) AND status = 'deleted'
+       UNION SELECT id FROM users WHERE phone = (SELECT phone FROM account) AND status <> 'deleted'
+       UNION SELECT user_id FROM driver_profiles WHERE cpf = (SELECT cpf FROM account)))
      ORDER BY created_at DESC, id LIMIT $2`,
     [userId, limit],
   );

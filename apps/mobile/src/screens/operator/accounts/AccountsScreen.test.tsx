@@ -107,6 +107,15 @@ it("suspends the account that took a deleted account's phone", async () => {
   ]);
 });
 
+it('says that the linked accounts failed to load', async () => {
+  const { api } = await renderSearch([createAccount({ status: 'deleted' })]);
+  api.setError('listLinkedAccounts', { code: 'FORBIDDEN', message: 'Not allowed.' });
+
+  await pressButton('Mariana Alves');
+
+  expect(await screen.findByText('Not allowed.')).toBeOnTheScreen();
+});
+
 it('says that an account was erased', async () => {
   const { api } = await renderSearch([createAccount({ status: 'deleted' })]);
   api.setError('getAccount', { code: 'NOT_FOUND', message: 'Not found.' });

@@ -26,7 +26,7 @@ describe('a driver', () => {
     'fault case 9: stays online and gets offers after the old socket times out',
     { timeout: 90_000 },
     async () => {
-      const server = await startTestServer();
+      const server = await startTestServer({ environment: { SOCKET_PING_INTERVAL_S: 1 } });
       const phone = await connectPhone(server, await createDriver(server));
       const oldSocketTimeout = phone.proxy.abandonWebSockets();
       phone.services.network.setOnline(false);

@@ -10,7 +10,8 @@ export type UserChangeListener = (userId: string | null) => Promise<void> | void
 /** Reaches sockets on every process. Services call it after their transaction commits. */
 export interface RealtimePublisher {
   emitToRide(rideId: string, ...event: ServerEvent): void;
-  emitToRideExceptUser(rideId: string, userId: string, ...event: ServerEvent): void;
+  /** For frequent events: returns a function that emits to the ride's room, except to one user. */
+  createRideEmitter(rideId: string, excludedUserId: string): (...event: ServerEvent) => void;
   /** Emits once to each socket that is in the ride's room or belongs to one of `userIds`. */
   emitToRideAndUsers(rideId: string, userIds: string[], ...event: ServerEvent): void;
   emitToUser(userId: string, ...event: ServerEvent): void;

@@ -47,6 +47,7 @@ export const configSchema = storageConfigSchema.extend({
   RETENTION_DAYS: countSchema.min(1).default(90),
   DAILY_UNREGISTERED_CODE_LIMIT: countSchema.default(1_000),
   IP_REQUESTS_PER_MINUTE: countSchema.min(1).default(6_000),
+  SOCKET_PING_INTERVAL_S: countSchema.min(1).max(900).default(240),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Config = z.output<typeof configSchema>;

@@ -9,7 +9,7 @@ import { queueJobHandlers } from './queueJobs';
 import { rideJobHandlers } from './rideJobs';
 
 // At graphile-worker's default interval an offer would expire up to 2 s late.
-const POLL_INTERVAL_MS = 200;
+const POLL_INTERVAL_MS = 500;
 const JOB_CONCURRENCY = 6;
 const RESTART_DELAY_MS = 1_000;
 // 06:30 UTC is the quietest hour in Brazil. `fill` makes up for a run that a restart missed.

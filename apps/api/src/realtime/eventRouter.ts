@@ -7,7 +7,6 @@ import { buildErrorResponse, toAppError } from '../errors/errorResponse';
 import { parseInput } from '../middleware/validation';
 import { authorizeCaller } from '../services/auth/authorization';
 import { consumeRateLimit } from '../services/rateLimits';
-import type { EventGrouper } from './eventGrouper';
 import { locationEventHandlers } from './locationEvents';
 import { rideEventHandlers } from './rideEvents';
 import { safetyEventHandlers } from './safetyEvents';
@@ -38,15 +37,15 @@ export function routeEvents(
   context: AppContext,
   socket: UserSocket,
   userLimiter: RateLimiterAbstract,
-  sampleGrouper: EventGrouper,
 ): void {
   async function handleEvent(name: unknown, payload: unknown): Promise<Acknowledgement<unknown>> {
     const { caller, language } = socket.data;
     try {
       await consumeRateLimit(userLimiter, caller.userId);
       if (!isClientEventName(name)) throw new NotFoundError();
-      if (name !== 'auth:renew' && isTokenExpired(context, socket))
+      if (name !== 'auth:renew' && isTokenExpired(socket, context.clock.getNowMs())) {
         throw new UnauthenticatedError();
+      }
       authorizeCaller(caller, clientEvents[name]);
       const body = parseInput(clientEvents[name].body, payload);
       // The checks above establish the parameter types that TypeScript cannot correlate with `name`.
@@ -58,7 +57,6 @@ export function routeEvents(
   }
 
   socket.onAny(async (name: unknown, ...parameters: unknown[]) => {
-    if (name === 'driver:location') await sampleGrouper.joinGroup();
     const acknowledgement = await handleEvent(name, parameters[0]);
     const sendAcknowledgement = parameters.at(-1);
     if (typeof sendAcknowledgement === 'function') sendAcknowledgement(acknowledgement);

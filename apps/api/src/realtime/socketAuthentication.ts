@@ -58,7 +58,8 @@ async function authenticateHandshake(
 ): Promise<void> {
   const { token, language } = handshakeSchema.parse({ ...socket.handshake.auth });
   try {
-    socket.data = { ...(await loadSocketSession(context, token)), language };
+    // A key added after a spread would give each object its own V8 hidden class.
+    socket.data = { language, ...(await loadSocketSession(context, token)) };
     await consumeRateLimit(userLimiter, socket.data.caller.userId);
   } catch (error) {
     const appError = toAppError(error, context.logger);
@@ -96,12 +97,13 @@ export function requireAuthentication(
   });
 }
 
-export function isTokenExpired(context: AppContext, socket: UserSocket): boolean {
-  return context.clock.getNowMs() >= socket.data.tokenExpiresAtMs;
+export function isTokenExpired(socket: UserSocket, nowMs: number): boolean {
+  return nowMs >= socket.data.tokenExpiresAtMs;
 }
 
 export function disconnectExpiredSockets(context: AppContext, io: SocketServer): void {
+  const nowMs = context.clock.getNowMs();
   for (const socket of io.of('/').sockets.values()) {
-    if (isTokenExpired(context, socket)) socket.disconnect(true);
+    if (isTokenExpired(socket, nowMs)) socket.disconnect(true);
   }
 }

@@ -26,8 +26,10 @@ export async function createSocketPublisher(
 
   const publisher: RealtimePublisher = {
     emitToRide: (rideId, name, payload) => io.to(getRideRoom(rideId)).emit(name, payload),
-    emitToRideExceptUser: (rideId, userId, name, payload) =>
-      io.to(getRideRoom(rideId)).except(getUserRoom(userId)).emit(name, payload),
+    createRideEmitter(rideId, excludedUserId) {
+      const recipients = io.to(getRideRoom(rideId)).except(getUserRoom(excludedUserId));
+      return (name, payload) => recipients.emit(name, payload);
+    },
     emitToRideAndUsers: (rideId, userIds, name, payload) =>
       io.to([getRideRoom(rideId), ...userIds.map(getUserRoom)]).emit(name, payload),
     emitToUser: (userId, name, payload) => io.to(getUserRoom(userId)).emit(name, payload),

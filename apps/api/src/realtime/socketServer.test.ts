@@ -11,7 +11,7 @@ describe("an idle driver's socket", () => {
     'fault case 9: gets offers after the previous socket timed out',
     { timeout: 90_000 },
     async () => {
-      const server = await startTestServer();
+      const server = await startTestServer({ environment: { SOCKET_PING_INTERVAL_S: 1 } });
       const driver = await createDriver(server);
       const proxy = await startLoopbackProxy(Number(new URL(server.url).port));
       const { socket: oldSocket } = await connectSocket({ ...driver, url: proxy.url });

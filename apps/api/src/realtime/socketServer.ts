@@ -3,9 +3,10 @@ import type { Socket as TcpSocket } from 'node:net';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Server, type ServerOptions } from 'socket.io';
 import type { RealtimePublisher } from '../adapters/realtimePublisher';
+import type { Config } from '../config/config';
 import type { AppContext, BaseContext } from '../context';
-import { createEventGrouper } from './eventGrouper';
 import { routeEvents } from './eventRouter';
+import { createReadBatcher } from './readBatcher';
 import { disconnectExpiredSockets, requireAuthentication } from './socketAuthentication';
 import { createSocketPublisher } from './socketPublisher';
 import type { SocketServer } from './socketTypes';
@@ -15,16 +16,18 @@ const TOKEN_EXPIRY_CHECK_INTERVAL_MS = 3_000;
 /** A phone in a dead zone never answers the close frame, and must not delay a shutdown. */
 const CLOSE_TIMEOUT_MS = 3_000;
 
-export const SOCKET_SERVER_OPTIONS = {
-  // HTTP long-polling would need sticky routing.
-  transports: ['websocket'],
-  serveClient: false,
-  // These pings only free dead sockets. The app detects a dead link sooner, with its own heartbeat.
-  pingInterval: 25_000,
-  pingTimeout: 10_000,
-  connectTimeout: 10_000,
-  maxHttpBufferSize: 16 * 1024,
-} satisfies Partial<ServerOptions>;
+export function buildSocketServerOptions(config: Config): Partial<ServerOptions> {
+  return {
+    // HTTP long-polling would need sticky routing.
+    transports: ['websocket'],
+    serveClient: false,
+    // These pings only free dead sockets. The app detects a dead link with its own heartbeat.
+    pingInterval: config.SOCKET_PING_INTERVAL_S * 1000,
+    pingTimeout: 10_000,
+    connectTimeout: 10_000,
+    maxHttpBufferSize: 16 * 1024,
+  };
+}
 
 export interface RealtimeServer {
   publisher: RealtimePublisher;
@@ -36,9 +39,9 @@ export interface RealtimeServer {
 export async function createRealtimeServer(
   options: Pick<BaseContext, 'config' | 'logger'>,
 ): Promise<RealtimeServer> {
-  const io: SocketServer = new Server(SOCKET_SERVER_OPTIONS);
+  const io: SocketServer = new Server(buildSocketServerOptions(options.config));
   const { publisher, closePublisher } = await createSocketPublisher(io, options);
-  const sampleGrouper = createEventGrouper(() => io.engine.clientsCount);
+  const readBatcher = createReadBatcher(() => io.engine.clientsCount);
   const tcpSockets = new Set<TcpSocket>();
   let tokenExpiryTimer: NodeJS.Timeout | undefined;
 
@@ -47,8 +50,9 @@ export async function createRealtimeServer(
     attach(httpServer, context) {
       const userLimiter = new RateLimiterMemory({ points: USER_EVENTS_PER_MINUTE, duration: 60 });
       requireAuthentication(context, io, userLimiter);
-      io.on('connection', (socket) => routeEvents(context, socket, userLimiter, sampleGrouper));
+      io.on('connection', (socket) => routeEvents(context, socket, userLimiter));
       io.attach(httpServer);
+      httpServer.on('upgrade', (_request, tcpSocket) => readBatcher.addSocket(tcpSocket));
       httpServer.on('connection', (tcpSocket) => {
         tcpSockets.add(tcpSocket);
         tcpSocket.on('close', () => tcpSockets.delete(tcpSocket));
@@ -65,7 +69,6 @@ export async function createRealtimeServer(
       }, CLOSE_TIMEOUT_MS);
       await io.close();
       clearTimeout(closeTimer);
-      await sampleGrouper.waitUntilIdle();
       closePublisher();
     },
   };

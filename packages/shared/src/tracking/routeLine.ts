@@ -120,6 +120,8 @@ function projectOntoPiece(
   const toPosition = getDisplacement(start, position);
   const alongM = (toPosition.eastM * toEnd.eastM + toPosition.northM * toEnd.northM) / lengthM;
   const offsetM = clampValue(startOffsetM + clampValue(alongM, 0, lengthM), minOffsetM, maxOffsetM);
-  const nearest = interpolatePosition(start, end, (offsetM - startOffsetM) / lengthM);
-  return { offsetM, distanceM: getDistanceM(nearest, position) };
+  const fraction = (offsetM - startOffsetM) / lengthM;
+  const eastM = toPosition.eastM - toEnd.eastM * fraction;
+  const northM = toPosition.northM - toEnd.northM * fraction;
+  return { offsetM, distanceM: Math.sqrt(eastM * eastM + northM * northM) };
 }

@@ -4,7 +4,7 @@ import { RateLimitError } from '../../errors/appErrors';
 
 // A busy server waits longer and writes larger batches. A quiet one acknowledges almost at once.
 const DELAY_PER_SENDER_MS = 10;
-const MAX_BATCH_DELAY_MS = 250;
+const MAX_BATCH_DELAY_MS = 500;
 /** Bounds memory while the database is slow. A phone keeps a refused sample and sends it again. */
 const MAX_BATCH_SAMPLE_COUNT = 20_000;
 

@@ -75,6 +75,7 @@ export async function loadTrackedRide(
   if (!target) return null;
 
   const { id: rideId, cityId } = ride;
+  const emitToViewers = realtime.createRideEmitter(rideId, driverId);
   let routeSave: Promise<void> | undefined;
 
   async function storeRoute() {
@@ -95,8 +96,7 @@ export async function loadTrackedRide(
         logger.warn({ err: error, rideId }, 'Saving the route failed'),
       );
     },
-    onUpdate: (update) =>
-      realtime.emitToRideExceptUser(rideId, driverId, 'driver:location', update),
+    onUpdate: (update) => emitToViewers('driver:location', update),
     onRoutingError: (error) => logger.warn({ err: error, rideId }, 'Routing failed'),
   });
   tracker.startLeg(leg, { lat: target.lat, lng: target.lng });

@@ -155,6 +155,7 @@ export class RideTracker {
     // The id is the time of planning, so it keeps increasing when another process takes over.
     this.lastRouteId = Math.max(this.lastRouteId + 1, this.options.clock.getNowMs());
     this.paceBeforeRoute = this.state.pace;
-    this.setState(applyRoute(this.state, { ...route, id: this.lastRouteId }));
+    // A key added after a spread would give each route its own V8 hidden class.
+    this.setState(applyRoute(this.state, { id: this.lastRouteId, ...route }));
   }
 }

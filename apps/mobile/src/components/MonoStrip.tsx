@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { preventUnitWrapping } from '../formatting/quantities';
 import { colors, spacing } from '../themes';
 import { AppText } from './AppText';
 
 /** An inset line of figures, such as `14:33 · 0,8 km · Pix`. Absent items are skipped. */
 export function MonoStrip({ items }: { items: (string | null | undefined | false)[] }) {
-  // No-break spaces keep a figure and its unit on one line.
-  const texts = items.flatMap((item) => (item ? [item.replace(/(\d) /g, '$1\u00A0')] : []));
+  const texts = items.flatMap((item) => (item ? [preventUnitWrapping(item)] : []));
 
   return (
     <View style={styles.strip}>

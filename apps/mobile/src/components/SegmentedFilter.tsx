@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { colors, radii, sizes, spacing } from '../themes';
 import { AppText } from './AppText';
 
@@ -13,9 +14,9 @@ export function SegmentedFilter<Value extends string>({
   value,
   onChange,
 }: SegmentedFilterProps<Value>) {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   // With larger text, three segments fit one row only if each count is under its label.
-  const isStacked = fontScale > 1 && options.length > 2;
+  const isStacked = hasLargeText && options.length > 2;
 
   return (
     <View role="tablist" style={styles.track}>

@@ -20,6 +20,11 @@ export function formatDuration(durationS: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** Joins each figure in `text` to its unit with a no-break space. */
+export function preventUnitWrapping(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** Returns `0:42`. */
 export function formatCountdown(remainingS: number): string {
   const seconds = Math.max(0, Math.ceil(remainingS));

@@ -9,7 +9,7 @@ import { MapSheet } from '../../components/MapSheet';
 import { Overlay } from '../../components/Overlay';
 import { RouteEndpoints } from '../../components/RouteEndpoints';
 import { Row } from '../../components/Row';
-import { formatDistance, formatDuration } from '../../formatting/quantities';
+import { formatDistance, formatDuration, preventUnitWrapping } from '../../formatting/quantities';
 import { useAppClient } from '../../hooks/AppClientContext';
 import { useAppState } from '../../hooks/useAppState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -20,7 +20,7 @@ import { useIsInputLocked } from './useIsInputLocked';
 
 function formatLeg(distanceM: number, durationS: number) {
   // The duration ends the line, where large text would wrap between the figure and its unit.
-  const duration = formatDuration(durationS).replaceAll(' ', '\u00A0');
+  const duration = preventUnitWrapping(formatDuration(durationS));
   return { distance: formatDistance(distanceM), duration };
 }
 

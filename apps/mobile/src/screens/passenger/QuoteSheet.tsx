@@ -7,7 +7,7 @@ import {
 } from '@pertinho/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { MapSheet } from '../../components/MapSheet';
@@ -18,6 +18,7 @@ import { RouteEndpoints } from '../../components/RouteEndpoints';
 import { SectionLabel } from '../../components/SectionLabel';
 import { formatDistance, formatDuration } from '../../formatting/quantities';
 import { useAppState } from '../../hooks/useAppState';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../themes';
 
 interface QuoteSheetProps {
@@ -36,7 +37,7 @@ export function QuoteSheet({
   onHeightChange,
 }: QuoteSheetProps) {
   const { t } = useTranslation();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
   const lastRide = useAppState((state) => state.snapshot?.ride);
   const [category, setCategory] = useState(lastRide?.category ?? 'car');
   const [paymentMethod, setPaymentMethod] = useState(lastRide?.paymentMethod ?? 'pix');

@@ -1,11 +1,12 @@
 import type { Category, FareRule } from '@pertinho/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { CATEGORY_ICONS } from '../../../components/rideIcons';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { colors, radii, spacing } from '../../../themes';
 import { formatAmountText, RATE_NAMES } from './fareForm';
 
@@ -24,7 +25,7 @@ function RuleStatePill({ rule }: Pick<FareRuleCardProps, 'rule'>) {
 
 export function FareRuleCard({ category, rule, onPress }: FareRuleCardProps) {
   const { t } = useTranslation();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card onPress={onPress}>

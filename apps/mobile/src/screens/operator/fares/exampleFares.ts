@@ -1,4 +1,5 @@
 import { calculateFareCents, type FareRates } from '@pertinho/shared';
+import { formatDuration, preventUnitWrapping } from '../../../formatting/quantities';
 
 interface ExampleRide {
   distanceM: number;
@@ -22,8 +23,7 @@ export function calculateExampleFareCents(rates: FareRates, ride: ExampleRide): 
 }
 
 export function formatExampleRide({ distanceM, durationS }: ExampleRide): string {
-  // No-break spaces keep each number on the line of its unit.
-  return `${distanceM / 1000}\u00A0km · ${durationS / 60}\u00A0min`;
+  return preventUnitWrapping(`${distanceM / 1000} km · ${formatDuration(durationS)}`);
 }
 
 /** Returns whether the fare of `TYPICAL_RIDE` suggests a typing error, such as 250 for 2,50. */

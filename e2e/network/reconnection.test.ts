@@ -22,24 +22,20 @@ function waitForOffer(phone: TestPhone) {
 }
 
 describe('a driver', () => {
-  it(
-    'fault case 9: stays online and gets offers after the old socket times out',
-    { timeout: 90_000 },
-    async () => {
-      const server = await startTestServer({ environment: { SOCKET_PING_INTERVAL_S: 1 } });
-      const phone = await connectPhone(server, await createDriver(server));
-      const oldSocketTimeout = phone.proxy.abandonWebSockets();
-      phone.services.network.setOnline(false);
-      phone.services.network.setOnline(true);
-      await phone.waitForConnection();
-      await oldSocketTimeout;
+  it('fault case 9: stays online and gets offers after the old socket times out', async () => {
+    const server = await startTestServer({ environment: { SOCKET_PING_INTERVAL_S: 1 } });
+    const phone = await connectPhone(server, await createDriver(server));
+    const oldSocketTimeout = phone.proxy.abandonWebSockets();
+    phone.services.network.setOnline(false);
+    phone.services.network.setOnline(true);
+    await phone.waitForConnection();
+    await oldSocketTimeout;
 
-      const { ride } = await startSearch(server);
+    const { ride } = await startSearch(server);
 
-      expect((await waitForOffer(phone)).rideId).toBe(ride.id);
-      expect(selectAvailability(phone.getState())).toBe('online');
-    },
-  );
+    expect((await waitForOffer(phone)).rideId).toBe(ride.id);
+    expect(selectAvailability(phone.getState())).toBe('online');
+  });
 
   it.each([
     [5_000, 'pending'],

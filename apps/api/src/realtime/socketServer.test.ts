@@ -7,24 +7,20 @@ import { startTestServer } from '../../test/testServer';
 import { createDriver } from '../../test/userFactories';
 
 describe("an idle driver's socket", () => {
-  it(
-    'fault case 9: gets offers after the previous socket timed out',
-    { timeout: 90_000 },
-    async () => {
-      const server = await startTestServer({ environment: { SOCKET_PING_INTERVAL_S: 1 } });
-      const driver = await createDriver(server);
-      const proxy = await startLoopbackProxy(Number(new URL(server.url).port));
-      const { socket: oldSocket } = await connectSocket({ ...driver, url: proxy.url });
-      proxy.dropDirection('toServer');
-      const newSocket = await connectSocket(driver);
-      await new Promise((resolve) => oldSocket.once('disconnect', resolve));
-      proxy.cut();
+  it('fault case 9: gets offers after the previous socket timed out', async () => {
+    const server = await startTestServer({ environment: { SOCKET_PING_INTERVAL_S: 1 } });
+    const driver = await createDriver(server);
+    const proxy = await startLoopbackProxy(Number(new URL(server.url).port));
+    const { socket: oldSocket } = await connectSocket({ ...driver, url: proxy.url });
+    proxy.dropDirection('toServer');
+    const newSocket = await connectSocket(driver);
+    await new Promise((resolve) => oldSocket.once('disconnect', resolve));
+    proxy.cut();
 
-      const { ride } = await startSearch(server);
+    const { ride } = await startSearch(server);
 
-      expect(await newSocket.waitForEvent('offer:new')).toMatchObject({ rideId: ride.id });
-    },
-  );
+    expect(await newSocket.waitForEvent('offer:new')).toMatchObject({ rideId: ride.id });
+  });
 
   it('does not delay a shutdown from a dead zone', { timeout: 20_000 }, async () => {
     const server = await startTestServer();
